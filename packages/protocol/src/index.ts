@@ -2,3 +2,4 @@ export * from './rows';
 export * from './tables';
 export * from './sync';
 export * from './sync-api';
+export * from './sign-in';
