@@ -3,3 +3,4 @@ export * from './tables';
 export * from './sync';
 export * from './sync-api';
 export * from './sign-in';
+export * from './console';
