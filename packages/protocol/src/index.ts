@@ -4,3 +4,4 @@ export * from './sync';
 export * from './sync-api';
 export * from './sign-in';
 export * from './console';
+export * from './transfer';
