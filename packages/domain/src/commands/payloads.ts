@@ -1,12 +1,4 @@
-import type {
-  Company,
-  Customer,
-  Item,
-  Method,
-  Place,
-  Records,
-  Terms,
-} from '../records';
+import type { Company, Customer, Item, Method, Place, Records, Terms } from '../records';
 import type { Day, Id, Milli, Minor } from '../units';
 
 /** Goods on frozen terms, with the total that the shop was shown. */

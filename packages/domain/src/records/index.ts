@@ -16,7 +16,7 @@ export * from './totals';
 /** A record as it was before the office changed it: what an offline phone may still be using. */
 export interface FormerRecord {
   id: Id;
-  /** `table:id` of the record, or the table's name alone for schemes and tax rates. */
+  /** `table:id` of the record. */
   subject: string;
   record: unknown;
 }
