@@ -1,0 +1,9 @@
+export { default as ui } from './ui';
+export { default as routes } from './routes';
+export { default as visits } from './visits';
+export { default as customers } from './customers';
+export { default as orders } from './orders';
+export { default as cart } from './cart';
+export { default as scanner } from './scanner';
+export { default as deliveries } from './deliveries';
+export { default as returns } from './returns';

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Arch } from './arch';
+import type { IconName } from './icon-set';
+import { Text } from './text';
+import { type ColorName, RADIUS, SPACE, themedStyles } from './theme';
+import { Touchable } from './touchable';
+import { type Action, useSingleFlight } from './use-single-flight';
+
+/** Lays `Tile`s and `Stat`s out in two columns. */
+export function TileGrid({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().grid}>{children}</View>;
+}
+
+interface TileProps {
+  icon: IconName;
+  label: string;
+  onPress: Action;
+}
+
+export function Tile({ icon, label, onPress }: TileProps): ReactElement {
+  const styles = useStyles();
+  const { run } = useSingleFlight(onPress);
+  return (
+    <Touchable onPress={run} style={[styles.panel, styles.cell]}>
+      <Arch icon={icon} tone="solid" width={32} />
+      <Text bold>{label}</Text>
+    </Touchable>
+  );
+}
+
+interface StatProps {
+  label: string;
+  value: string;
+  color?: ColorName;
+  testID?: string;
+}
+
+/** A figure under its name, as a cell of a `TileGrid`. */
+export function Stat({ label, value, color, testID }: StatProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.panel, styles.cell, styles.tight]}>
+      <Text size="caption" color="inkSoft">
+        {label}
+      </Text>
+      <Text bold size={value.length > 12 ? 'body' : 'row'} color={color} testID={testID}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** A glazed ground for things that belong together. */
+export function Panel({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().panel}>{children}</View>;
+}
+
+const useStyles = themedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  panel: {
+    padding: SPACE.md,
+    gap: SPACE.sm,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.glaze,
+  },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+  tight: { gap: 0 },
+}));
