@@ -31,7 +31,7 @@ export function isTimeZone(name: string): boolean {
 }
 
 export function isDay(text: string): boolean {
-  if (!/^(19[7-9]|2\d\d)\d-\d\d-\d\d$/.test(text) || Number.isNaN(Date.parse(text))) return false;
+  if (!/^(19[7-9]|20\d)\d-\d\d-\d\d$/.test(text) || Number.isNaN(Date.parse(text))) return false;
   // Engines roll 30 February over into March.
   return addDays(text, 0) === text;
 }

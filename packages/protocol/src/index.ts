@@ -5,3 +5,6 @@ export * from './sync-api';
 export * from './sign-in';
 export * from './console';
 export * from './transfer';
+export * from './check-command';
+export { EDITABLE_FIELDS } from './schemas/records';
+export * as Wire from './schemas/values';

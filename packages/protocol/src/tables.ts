@@ -20,7 +20,13 @@ export interface TableSpec<R> {
 }
 
 const named = { id: 'text', name: 'text' } as const;
-const shopRecord = { id: 'text', customerId: 'text', userId: 'text', day: 'text', at: 'int' } as const;
+const shopRecord = {
+  id: 'text',
+  customerId: 'text',
+  userId: 'text',
+  day: 'text',
+  at: 'int',
+} as const;
 const registerRecord = {
   id: 'text',
   userId: 'text',
