@@ -11,7 +11,7 @@ export function Nullable<T extends TSchema>(schema: T): TUnion<[T, TNull]> {
   return Type.Union([schema, Type.Null()]) as TUnion<[T, TNull]>;
 }
 
-export function OneOf<V extends string>(values: readonly V[]): TUnion<TLiteral<V>[]> {
+export function OneOf<const V extends string>(values: readonly V[]): TUnion<TLiteral<V>[]> {
   return Type.Union(values.map((value) => Type.Literal(value))) as TUnion<TLiteral<V>[]>;
 }
 
