@@ -1,0 +1,89 @@
+import type { EpochMs } from '@fob/domain';
+import { SyncFailure, type SyncResponse } from '@fob/protocol';
+import { sql } from 'kysely';
+import { NO_DOWNLOAD, readPhone, updatePhone } from '../storage/phone';
+import { listOf } from '../storage/bulk';
+import type { Db } from '../storage/schema';
+import type { Trip } from './exchange';
+import { applyPage, type Page, stagePage } from './pages';
+import { publish } from './publish';
+
+/** Takes in one reply, inside the caller's transaction. Returns whether the phone is up to date. */
+export async function receive(
+  db: Db,
+  trip: Trip,
+  reply: SyncResponse,
+  now: EpochMs,
+): Promise<boolean> {
+  if (reply.restored) {
+    await startOver(db);
+    return false;
+  }
+  requireAnswers(trip, reply);
+  if (reply.prefix)
+    await updatePhone(db, { prefix: reply.prefix, needsPrefix: 0, sequences: '{}' });
+
+  const phone = await readPhone(db);
+  const page: Page = trip.request.cursor === null ? { ...reply, reload: 'all' } : reply;
+  const awaitedSeq = Math.max(phone.awaitedSeq, await lastUnsentWithVerdict(db, trip, reply));
+  if (reply.more || trip.throughSeq < awaitedSeq) {
+    // Until the first download ends no screen reads the books, so it needs no second copy.
+    await (phone.syncedAt === null ? applyPage(db, page) : stagePage(db, page));
+    const paging = Number(reply.more);
+    await updatePhone(db, {
+      stagedCursor: reply.cursor,
+      paging,
+      sentThroughSeq: trip.throughSeq,
+      awaitedSeq,
+    });
+    return false;
+  }
+
+  const { conflicted } = await publish(db, phone, page, now);
+  await updatePhone(db, { ...NO_DOWNLOAD, cursor: reply.cursor, syncedAt: now });
+  // The refused command's local rows may have replaced the office's rows of the same ids.
+  if (conflicted) await startOver(db);
+  return !conflicted;
+}
+
+/** Otherwise the same batch would be sent again without a pause, for ever. */
+function requireAnswers({ request }: Trip, { verdicts, conflicts = [] }: SyncResponse): void {
+  const answered = new Set([...verdicts.map(([id]) => id), ...conflicts]);
+  if (request.commands.some(({ id }) => !answered.has(id))) throw new SyncFailure('server');
+}
+
+/**
+ * The feed gives verdicts by id alone. One for a command that this download has not carried may be
+ * for other content under that id, which only sending the command can tell.
+ */
+async function lastUnsentWithVerdict(db: Db, trip: Trip, reply: SyncResponse): Promise<number> {
+  const sent = new Set(trip.request.commands.map(({ id }) => id));
+  const others = reply.verdicts.map(([id]) => id).filter((id) => !sent.has(id));
+  if (others.length === 0) return 0;
+  const { seq } = await db
+    .selectFrom('outbox')
+    .select(sql<number | null>`max(seq)`.as('seq'))
+    .where('id', 'in', listOf(others))
+    .where('state', '=', 'queued')
+    .executeTakeFirstOrThrow();
+  return seq ?? 0;
+}
+
+/**
+ * Forgets the cursor, and queues every kept command again with the verdict that it had. The screens
+ * keep the old books until all of them are answered, so that no work seems to vanish meanwhile.
+ */
+async function startOver(db: Db): Promise<void> {
+  await db.deleteFrom('stagedPages').execute();
+  await db
+    .updateTable('outbox')
+    .set({ state: 'queued', attempts: 0 })
+    .where('state', 'in', ['accepted', 'rejected', 'held'])
+    .execute();
+  const { seq } = await db
+    .selectFrom('outbox')
+    .select(sql<number | null>`max(seq)`.as('seq'))
+    .where('state', '=', 'queued')
+    .executeTakeFirstOrThrow();
+  await updatePhone(db, { ...NO_DOWNLOAD, cursor: null, awaitedSeq: seq ?? 0, needsPrefix: 1 });
+}

@@ -1,0 +1,2 @@
+export { openSqliteFile, sqliteDialect } from './sqlite-dialect';
+export { settled, VirtualClock } from './virtual-clock';
