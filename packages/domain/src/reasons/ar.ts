@@ -26,6 +26,7 @@ export const ar: Record<ReasonCode, string> = {
   adjustments_withdrawn: 'التسويات من صلاحية المكتب فقط',
   already_delivered: 'سبق تسليم هذا الطلب وإصدار فاتورته',
   excess_return: 'الكمية المرتجعة أكبر من المتبقي في الفاتورة',
+  rule_failed: 'تعذّر على الخادم معالجة هذه العملية، واحتفظ بها للمكتب',
   price_not_in_force: 'لم يكن هذا السعر ساريًا لهذا المتجر قط',
   tax_not_in_force: 'لم تكن هذه الضريبة سارية قط',
   scheme_not_in_force: 'لم يكن هذا العرض ساريًا لهذا المتجر',

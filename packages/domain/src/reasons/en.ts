@@ -26,6 +26,7 @@ export const en: Record<ReasonCode, string> = {
   adjustments_withdrawn: 'Only the office may post adjustments',
   already_delivered: 'This order has already been delivered and billed',
   excess_return: 'More is being returned than is left on the invoice',
+  rule_failed: 'The server could not work this out, and has kept it for the office',
   price_not_in_force: 'This price was never in force for the shop',
   tax_not_in_force: 'This tax was never in force',
   scheme_not_in_force: 'This scheme was not in force for the shop',

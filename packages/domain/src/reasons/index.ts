@@ -31,6 +31,7 @@ export const SEVERITY = {
   adjustments_withdrawn: 'hold',
   already_delivered: 'hold',
   excess_return: 'hold',
+  rule_failed: 'hold',
 
   price_not_in_force: 'flag',
   tax_not_in_force: 'flag',

@@ -26,6 +26,7 @@ export const ur: Record<ReasonCode, string> = {
   adjustments_withdrawn: 'ایڈجسٹمنٹ صرف دفتر کر سکتا ہے',
   already_delivered: 'یہ آرڈر پہلے ہی پہنچ چکا ہے اور اس کا بل بن چکا ہے',
   excess_return: 'واپسی کی مقدار انوائس میں باقی مقدار سے زیادہ ہے',
+  rule_failed: 'سرور اس پر کارروائی نہیں کر سکا، اور اسے دفتر کے لیے محفوظ کر لیا ہے',
   price_not_in_force: 'یہ قیمت اس دکان کے لیے کبھی لاگو نہیں تھی',
   tax_not_in_force: 'یہ ٹیکس کبھی لاگو نہیں تھا',
   scheme_not_in_force: 'یہ اسکیم اس دکان کے لیے لاگو نہیں تھی',
