@@ -7,3 +7,7 @@ export { default as cart } from './cart';
 export { default as scanner } from './scanner';
 export { default as deliveries } from './deliveries';
 export { default as returns } from './returns';
+export { default as tabs } from './tabs';
+export { default as signIn } from './sign-in';
+export { default as settings } from './settings';
+export { default as queue } from './queue';

@@ -1,0 +1,55 @@
+import type { Arabic } from '../catalog';
+import type en from '../en/queue';
+
+export default {
+  title: 'قائمة الانتظار',
+  badge: {
+    synced: 'تمت المزامنة',
+    pending_zero: 'لا شيء معلّق',
+    pending_one: '{{count}} معلّقة',
+    pending_two: '{{count}} معلّقتان',
+    pending_few: '{{count}} معلّقات',
+    pending_many: '{{count}} معلّقة',
+    pending_other: '{{count}} معلّقة',
+    error: 'خطأ في المزامنة',
+  },
+  empty: { title: 'لا شيء ينتظر', message: 'وصل عملك كله إلى المكتب.' },
+  problem: {
+    offline: 'لا اتصال بالمكتب. تابع عملك: كل شيء محفوظ ويُرسل تلقائيًا عند عودة الشبكة.',
+    server:
+      'خادم المكتب لا يستجيب كما ينبغي. عملك محفوظ والهاتف يواصل المحاولة. إن كنت على شبكة واي فاي فتحقق هل تطلب تسجيل الدخول.',
+    storage: 'تعذّر على الهاتف حفظ ما أرسله المكتب. أخلِ بعض المساحة ثم زامن مرة أخرى.',
+  },
+  what: {
+    order: 'طلب {{number}}',
+    amendment: 'تعديل طلب',
+    cancellation: 'إلغاء طلب',
+    delivery: 'تسليم {{number}}',
+    refusal: 'رفض استلام',
+    return: 'مرتجع {{number}}',
+    voidInvoice: 'إبطال فاتورة',
+    payment: 'دفعة {{number}}',
+    voidPayment: 'إبطال دفعة',
+    adjustment: 'تسوية',
+    newShop: 'محل جديد',
+    shopDetails: 'تعديل بيانات محل',
+    visited: 'زيارة',
+    skipped: 'لم تتم الزيارة',
+    expense: 'مصروف',
+    openingCash: 'نقدية افتتاح يوم {{day}}',
+    closedDay: 'إقفال يوم {{day}}',
+    office: 'تعديل من المكتب',
+  },
+  why: {
+    waiting: 'محفوظ على الهاتف، ويُرسل في المزامنة التالية.',
+    offline: 'محفوظ على الهاتف، ويُرسل عند عودة الشبكة.',
+    failed: 'عدد المحاولات: {{attempts}}. يواصل الهاتف المحاولة، وإن طال الأمر فأبلغ مكتبك.',
+    held: 'وصل إلى المكتب وينتظر قراره. لا حاجة إلى إدخاله مرة أخرى.',
+    rejected: 'تم التراجع عنه. أبلغ المحل، وأدخله من جديد إن كان لا يزال مطلوبًا.',
+    conflict: 'لدى المكتب قيد آخر بالمعرّف نفسه، فلم يقبل هذا. اتصل بمكتبك.',
+  },
+  notSynced: 'تعذّر الوصول إلى المكتب. عملك محفوظ.',
+  rejected: { ofShop: 'رفض المكتب: {{what}}، {{whose}}', plain: 'رفض المكتب: {{what}}' },
+  reopen: 'افتحه في السلة',
+  dismiss: 'حسنًا',
+} satisfies Arabic<typeof en>;

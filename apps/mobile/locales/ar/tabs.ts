@@ -1,0 +1,10 @@
+import type { Arabic } from '../catalog';
+import type en from '../en/tabs';
+
+export default {
+  Routes: 'المسارات',
+  Deliveries: 'التسليم',
+  Cash: 'الصندوق',
+  Reports: 'التقارير',
+  Settings: 'الإعدادات',
+} satisfies Arabic<typeof en>;

@@ -1,0 +1,22 @@
+export default {
+  language: 'Language',
+  role: { booker: 'Order booker', delivery: 'Delivery', admin: 'Administrator' },
+  sample: 'This is sample data, kept on this phone only. Sign out to use your own company.',
+  sync: 'Sync',
+  syncNow: 'Sync now',
+  synced: 'Everything is up to date.',
+  pricesAsOf: 'Prices as of {{time}}',
+  account: 'Account',
+  server: 'Server',
+  version: 'Version {{version}}',
+  signOut: {
+    action: 'Sign out',
+    question: 'Sign out?',
+    clears: "Your company's data will be removed from this phone. The office has all of your work.",
+    clearsSample: 'The sample data and your changes to it will be removed.',
+    loses_one: '{{count}} item has not reached the office, and will be lost for good.',
+    loses_other: '{{count}} items have not reached the office, and will be lost for good.',
+    anyway: 'Lose it and sign out',
+    stay: 'Stay signed in',
+  },
+} as const;
