@@ -16,7 +16,6 @@ const LETTER_VARIANTS: Record<string, string> = {
 const VARIANT = new RegExp(`[${Object.keys(LETTER_VARIANTS).join('')}]`, 'g');
 
 // Latin accents, Arabic vowel marks and hamzas (once decomposed), the tatweel and the joiners.
-// eslint-disable-next-line no-misleading-character-class
 const IGNORED = /[\u0300-\u036f\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed\u0640\u200b-\u200d]/g;
 
 /** Text as search compares it: without case, diacritics, or Urdu and Arabic letter variants. */
