@@ -1,0 +1,10 @@
+export type { ProductNames } from './bill-table';
+export type { DocumentSetting } from './frame';
+export { type DocumentFont, documentHtml } from './html';
+export { invoiceDocument, type InvoiceSetting, orderDocument } from './invoice';
+export type * from './model';
+export { qrPath } from './qr';
+export { receiptDocument, type ReceiptSetting } from './receipt';
+export { statementDocument, type StatementSetting } from './statement';
+export { PAGE } from './styles';
+export { documentSummary } from './summary';
