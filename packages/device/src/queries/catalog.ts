@@ -26,6 +26,7 @@ export interface CartPrices {
   products: Map<Id, CatalogProduct>;
 }
 
+const BARCODE_MATCHES = 50;
 const USUAL_DAYS = 90;
 const USUAL_ORDERS = 12;
 const USUAL_PRODUCTS = 50;
@@ -61,19 +62,24 @@ export async function productsById(
   return new Map(found.map((item) => [item.product.id, item]));
 }
 
-/** Null when no active product or pack has this code. */
-export async function barcode(reading: Reading, code: string): Promise<BarcodeMatch | null> {
-  const row = await reading.db
+/** The active products and packs that have this code. Suppliers do reuse one, so there may be several. */
+export async function barcode(reading: Reading, code: string): Promise<BarcodeMatch[]> {
+  const rows = await reading.db
     .selectFrom('barcodes')
     .innerJoin('products', 'products.id', 'barcodes.productId')
     .selectAll('products')
     .select('pack')
     .where('key', '=', barcodeKey(code))
     .where('active', '=', 1)
-    .executeTakeFirst();
-  const [match] = await describe(reading, recordsOf('products', row ? [row] : []));
-  if (!row || !match) return null;
-  return row.pack === NO_PACK ? match : { ...match, pack: row.pack };
+    .orderBy('products.name')
+    .orderBy('pack')
+    .limit(BARCODE_MATCHES)
+    .execute();
+  const matches = await describe(reading, recordsOf('products', rows));
+  return matches.map((match, index) => {
+    const pack = rows[index]?.pack;
+    return pack === NO_PACK ? match : { ...match, pack };
+  });
 }
 
 /** What the shop's recent orders hold, most often bought first. */
