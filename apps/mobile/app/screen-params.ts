@@ -1,4 +1,5 @@
 import type { Id } from '@fob/domain';
+import type { PhoneContact } from '../platform/contacts';
 
 /** The tabs, which take no parameters. */
 export type TabName = 'Routes' | 'Deliveries' | 'Cash' | 'Reports' | 'Settings';
@@ -9,8 +10,9 @@ export type ScreenParams = {
 
   Route: { routeId: Id };
   Customer: { customerId: Id };
-  CustomerForm: { routeId?: Id; customerId?: Id };
-  ImportContacts: { routeId: Id };
+  CustomerForm: { routeId: Id } | { customerId: Id };
+  /** `picked` contacts were chosen in the system's own picker, and start out ticked. */
+  ImportContacts: { routeId: Id; contacts: PhoneContact[]; picked: boolean };
   Cart: {
     customerId: Id;
     /** A rejected order, whose goods fill the cart. */

@@ -25,6 +25,8 @@ export interface ButtonProps {
   grow?: boolean;
   /** 48 dp high, for a primary button that is not the screen's main action. */
   compact?: boolean;
+  /** Cuts the label short, for one that holds a name. */
+  oneLine?: boolean;
   testID?: string;
 }
 
@@ -36,6 +38,7 @@ export function Button({
   disabled,
   grow,
   compact = kind !== 'primary',
+  oneLine,
   testID,
 }: ButtonProps): ReactElement {
   const colors = useColors();
@@ -56,14 +59,21 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!busy && icon && <Icon name={icon} color={color} size={20} />}
-      <Text bold size={compact ? 'body' : 'row'} color={color} align="center" style={styles.label}>
+      <Text
+        bold
+        size={compact ? 'body' : 'row'}
+        color={color}
+        align="center"
+        numberOfLines={oneLine ? 1 : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
   );
 }
 
-interface IconButtonProps extends Omit<ButtonProps, 'grow' | 'compact'> {
+interface IconButtonProps extends Omit<ButtonProps, 'grow' | 'compact' | 'oneLine'> {
   icon: IconName;
 }
 

@@ -5,10 +5,13 @@ import type { IconName } from './icon-set';
 import { Text } from './text';
 import { GUTTER, RADIUS, SPACE, TARGET, themedStyles } from './theme';
 import { Touchable } from './touchable';
+import { type Action, useSingleFlight } from './use-single-flight';
 
 interface ChipProps {
   label: string;
-  onPress: () => void;
+  onPress: Action;
+  /** Shares a row with its siblings. */
+  grow?: boolean;
   selected?: boolean;
   icon?: IconName;
   /** `radio` is one of several; `menu` opens a choice. */
@@ -19,18 +22,20 @@ export function Chip({
   label,
   onPress,
   selected = false,
+  grow,
   icon,
   kind = 'button',
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const { run } = useSingleFlight(onPress);
   const color = selected ? 'onCobalt' : 'cobalt';
   const checkable = kind === 'radio' || kind === 'checkbox';
   return (
     <Touchable
       role={checkable ? kind : 'button'}
       aria-checked={checkable ? selected : undefined}
-      onPress={onPress}
-      style={styles.target}
+      onPress={run}
+      style={[styles.target, grow && styles.grow]}
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
@@ -112,6 +117,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.ground,
   },
+  grow: { flexGrow: 1 },
   selected: { backgroundColor: colors.cobalt, borderColor: colors.cobalt },
   label: { flexShrink: 1 },
   bar: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: 2 },

@@ -60,11 +60,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import X from 'lucide-react-native/icons/x';
 
 export const ICONS = {
   add: Plus,
+  addUser: UserRoundPlus,
   adjustment: Scale,
   alert: TriangleAlert,
   back: ArrowLeft,

@@ -19,6 +19,8 @@ interface NoticeProps {
   message: string;
   title?: string;
   tone?: Tone;
+  /** Smaller, for where room is short. */
+  dense?: boolean;
   icon?: IconName;
   /** Makes the whole notice lead to what it is about. */
   onPress?: () => void;
@@ -32,6 +34,7 @@ export function Notice({
   message,
   title,
   tone = 'waiting',
+  dense,
   icon,
   onPress,
   children,
@@ -39,7 +42,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const colors = useColors();
   const { color, ground } = TONES[tone];
-  const style = [styles.notice, { backgroundColor: colors[ground] }];
+  const style = [styles.notice, dense && styles.dense, { backgroundColor: colors[ground] }];
   const content = (
     <>
       <Icon name={icon ?? TONE_ICONS[tone]} color={color} size={20} />
@@ -49,7 +52,7 @@ export function Notice({
             {title}
           </Text>
         )}
-        <Text size={title ? 'caption' : 'body'} color={color}>
+        <Text size={title || dense ? 'caption' : 'body'} color={color}>
           {message}
         </Text>
         {children}
@@ -78,5 +81,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.tile,
   },
+  dense: { minHeight: 0, gap: SPACE.sm, paddingVertical: SPACE.xs },
   lines: { flex: 1 },
 });

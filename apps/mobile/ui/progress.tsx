@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { type ColorName, RADIUS, themedStyles, useColors } from './theme';
 
 interface ProgressProps {
-  label: string;
+  /** Left out where a figure beside the bar already says the same. */
+  label?: string;
   /** From 0 to 1. */
   fraction: number;
   color?: ColorName;
@@ -23,6 +24,7 @@ export function Progress({
     <View
       role="progressbar"
       aria-label={label}
+      aria-hidden={!label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}

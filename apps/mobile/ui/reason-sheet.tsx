@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { Button } from './button';
@@ -6,11 +7,9 @@ import { Chip } from './chip';
 import { TextField } from './form/fields';
 import { useRules } from './form/rules';
 import { useForm } from './form/use-form';
-import { Notice } from './notice';
 import { Sheet } from './sheet';
 import { Inline } from './stack';
 import { Text } from './text';
-import { useWatch } from 'react-hook-form';
 
 interface ReasonSheetProps {
   title: string;
@@ -19,8 +18,6 @@ interface ReasonSheetProps {
   suggestions?: readonly string[];
   confirmLabel: string;
   danger?: boolean;
-  /** Why the last attempt was refused. The sheet stays open until its owner removes it. */
-  error?: string | null;
   onConfirm: (reason: string) => Promise<unknown>;
   onClose: () => void;
 }
@@ -32,7 +29,6 @@ export function ReasonSheet({
   suggestions = [],
   confirmLabel,
   danger,
-  error,
   onConfirm,
   onClose,
 }: ReasonSheetProps): ReactElement {
@@ -64,7 +60,6 @@ export function ReasonSheet({
         ))}
       </Inline>
       <TextField control={control} name="reason" label={t('ui.reason')} />
-      {!!error && <Notice tone="owes" message={error} />}
     </Sheet>
   );
 }

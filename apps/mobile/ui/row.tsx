@@ -107,12 +107,14 @@ interface FigureProps {
   value: string;
   /** For the line that the others add up to. */
   strong?: boolean;
+  /** As on a `Text`. */
+  ltr?: boolean;
   color?: ColorName;
   testID?: string;
 }
 
 /** A name and its value on one line, as in a bill's totals. */
-export function Figure({ label, value, strong, color, testID }: FigureProps): ReactElement {
+export function Figure({ label, value, strong, ltr, color, testID }: FigureProps): ReactElement {
   const styles = useStyles();
   const size = strong ? 'row' : 'body';
   return (
@@ -120,7 +122,15 @@ export function Figure({ label, value, strong, color, testID }: FigureProps): Re
       <Text size={size} color={strong ? 'ink' : 'inkSoft'} style={styles.shrink}>
         {label}
       </Text>
-      <Text bold size={size} color={color} align="end" testID={testID} style={styles.value}>
+      <Text
+        bold
+        ltr={ltr}
+        size={size}
+        color={color}
+        align="end"
+        testID={testID}
+        style={styles.value}
+      >
         {value}
       </Text>
     </View>

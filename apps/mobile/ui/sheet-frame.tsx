@@ -16,6 +16,7 @@ import { Directed } from './directed';
 import { Star } from './frieze';
 import { Text } from './text';
 import { GUTTER, RADIUS, SPACE, themedStyles } from './theme';
+import { ToastOutlet } from './toast';
 import { useKeyboardShown } from './use-keyboard-shown';
 
 export interface SheetFrameProps {
@@ -97,6 +98,7 @@ export function SheetFrame({
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
+        <ToastOutlet />
       </Directed>
     </Modal>
   );

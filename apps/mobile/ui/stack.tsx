@@ -6,8 +6,8 @@ interface StackProps extends ViewProps {
   gap?: keyof typeof SPACE | 'none';
   /** Takes the room that its siblings leave. */
   grow?: boolean;
-  /** Keeps the screen's gutter on every side. */
-  padded?: boolean;
+  /** Keeps the screen's gutter on every side, or at the `sides` for a block among rows. */
+  padded?: boolean | 'sides';
   align?: ViewStyle['alignItems'];
 }
 
@@ -21,7 +21,12 @@ export function Stack({
   ...rest
 }: StackProps): ReactElement {
   const layout: ViewStyle = { gap: gap === 'none' ? 0 : SPACE[gap], alignItems: align };
-  return <View {...rest} style={[layout, grow && GROW, padded && PADDED, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[layout, grow && GROW, padded && (padded === 'sides' ? SIDES : PADDED), style]}
+    />
+  );
 }
 
 interface InlineProps extends StackProps {
@@ -49,4 +54,5 @@ export function Inline({
 }
 
 const GROW: ViewStyle = { flex: 1, minWidth: 0 };
+const SIDES: ViewStyle = { paddingHorizontal: GUTTER, paddingTop: SPACE.sm };
 const PADDED: ViewStyle = { padding: GUTTER };

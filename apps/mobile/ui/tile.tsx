@@ -16,13 +16,14 @@ interface TileProps {
   icon: IconName;
   label: string;
   onPress: Action;
+  disabled?: boolean;
 }
 
-export function Tile({ icon, label, onPress }: TileProps): ReactElement {
+export function Tile({ icon, label, onPress, disabled }: TileProps): ReactElement {
   const styles = useStyles();
   const { run } = useSingleFlight(onPress);
   return (
-    <Touchable onPress={run} style={[styles.panel, styles.cell]}>
+    <Touchable onPress={run} disabled={disabled} style={[styles.panel, styles.cell]}>
       <Arch icon={icon} tone="solid" width={32} />
       <Text bold>{label}</Text>
     </Touchable>

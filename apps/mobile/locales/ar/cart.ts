@@ -3,8 +3,8 @@ import type en from '../en/cart';
 
 export default {
   title: 'طلب جديد',
-  amending: 'تعديل {{number}}',
-  search: 'الاسم أو الرمز أو الباركود',
+  amending: 'تعديل الطلب',
+  search: 'ابحث عن صنف',
   scan: 'مسح الباركود',
   inCart: 'في السلة',
   category: 'الفئة',
@@ -17,10 +17,8 @@ export default {
   lastOrder: '{{items}} في {{day}}، بأسعار اليوم',
   leftOut: 'لم تعد تُباع فاستُبعدت: {{names}}',
   pricesAsOf: 'الأسعار كما في {{time}}',
-  review: 'مراجعة السلة',
   addProducts: 'إضافة أصناف',
   book: 'احجز',
-  saveChanges: 'حفظ',
   amended: 'عُدّل الطلب',
   addNote: 'ملاحظة للمكتب',
   clear: {
@@ -52,11 +50,6 @@ export default {
     left: 'المخزون {{quantity}}',
     short: 'المتوفر {{quantity}} فقط',
     out: 'نفد المخزون',
-  },
-  credit: {
-    over: 'تجاوز حد الائتمان بـ {{amount}}',
-    bookAnyway: 'احجز على أي حال',
-    title: 'الحجز رغم ذلك؟',
   },
   hint: {
     free: 'أضف {{more}} واحصل على {{free}} مجانًا',

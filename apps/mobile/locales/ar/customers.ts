@@ -2,19 +2,15 @@ import type { Arabic } from '../catalog';
 import type en from '../en/customers';
 
 export default {
-  title: 'العميل',
   gone: {
     title: 'لم يعد هذا المتجر في مساراتك',
     message: 'نقله المكتب. سيُرسل ما حفظته من عمل.',
   },
-  newOrder: 'طلب جديد',
   resumeOrder: 'متابعة الطلب',
   payment: 'استلام دفعة',
   adjustment: 'تسوية',
   ledger: 'دفتر الحساب',
   statement: 'مشاركة الكشف',
-  takeBack: 'إرجاع بضاعة',
-  repeat: 'تكرار آخر طلب',
   call: 'اتصل بـ {{phone}}',
   cannotCall: 'لا يمكن الاتصال من هذا الجهاز.',
   edit: 'تعديل البيانات',
@@ -23,7 +19,6 @@ export default {
   credit: {
     title: 'الائتمان',
     limit: 'حد الائتمان',
-    left: 'المتاح',
     over: 'تجاوز الحد بمقدار',
     terms: 'المهلة',
     days_zero: 'فورًا',
@@ -33,10 +28,12 @@ export default {
     days_many: '{{count}} يومًا',
     days_other: '{{count}} يوم',
     overdue: 'متأخر {{amount}}',
+    aged: 'من {{from}} إلى {{to}} يومًا',
+    older: 'أكثر من {{days}} يومًا',
   },
   cheques: {
     title: 'الشيكات',
-    due: '{{bank}}، يستحق {{day}}',
+    due: 'يستحق {{day}}',
     held: 'لم يُصرف بعد',
     cleared: 'مصروف',
     bounced: 'مرتجع',
@@ -90,6 +87,5 @@ export default {
     duplicates_few: '{{count}} مكررة',
     duplicates_many: '{{count}} مكررًا',
     duplicates_other: '{{count}} مكرر',
-    refused: 'تعذّرت إضافتها',
   },
 } satisfies Arabic<typeof en>;

@@ -18,7 +18,7 @@ export default {
     message: 'سُلّم أو رُفض أو أُلغي.',
   },
   hint: 'أنقص ما لا يستلمه المتجر.',
-  ordered: 'المطلوب {{quantity}}',
+  ordered: 'المطلوب {{quantity}} بسعر {{price}}',
   short: 'ناقص {{quantity}}',
   all: 'تسليم الكل',
   part: 'تسليم جزئي',

@@ -42,6 +42,7 @@ export default {
     free: '{{quantity}} مجانًا',
   },
   packOf: '{{name}} ({{factor}} وحدة)',
-  unit: 'وحدة',
   unknownProduct: 'صنف غير موجود في القائمة',
+  rate: '{{price}} / {{unit}}',
+  percent: '{{percent}}٪',
 } satisfies Arabic<typeof en>;

@@ -7,15 +7,14 @@ export default {
   others: 'أيام أخرى',
   outstanding: 'المستحقات',
   progress: 'تمت زيارة {{visited}} من {{total}}',
-  start: 'ابدأ {{name}}',
-  resume: 'تابع {{name}}',
+  start: 'ابدأ مسار اليوم',
+  resume: 'تابع المسار',
   empty: {
     title: 'لا توجد مسارات مسندة',
     message: 'اطلب من المكتب إسناد مسار إليك، ثم زامن.',
   },
   search: 'ابحث عن متجر',
   filter: {
-    label: 'عرض',
     all: 'الكل',
     pending: 'لم تُزر',
     owing: 'المدينون',
@@ -37,6 +36,5 @@ export default {
   next: 'التالي: {{name}}',
   nextShop: 'المتجر التالي',
   nextDelivery: 'التسليم التالي',
-  backToRoute: 'العودة إلى المسار',
   allDone: 'اكتملت اليوم كل متاجر هذا المسار.',
 } satisfies Arabic<typeof en>;

@@ -1,7 +1,7 @@
 export default {
   title: 'New order',
-  amending: 'Amending {{number}}',
-  search: 'Name, SKU or barcode',
+  amending: 'Amending the order',
+  search: 'Search products',
   scan: 'Scan',
   inCart: 'In cart',
   category: 'Category',
@@ -14,10 +14,8 @@ export default {
   lastOrder: '{{items}} on {{day}}, at today’s prices',
   leftOut: 'No longer sold, so left out: {{names}}',
   pricesAsOf: 'Prices as of {{time}}',
-  review: 'Review the cart',
   addProducts: 'Add products',
   book: 'Book',
-  saveChanges: 'Save',
   amended: 'Order amended',
   addNote: 'Note for the office',
   clear: {
@@ -49,11 +47,6 @@ export default {
     left: '{{quantity}} in stock',
     short: 'Only {{quantity}} in stock',
     out: 'Out of stock',
-  },
-  credit: {
-    over: '{{amount}} over the credit limit',
-    bookAnyway: 'Book anyway',
-    title: 'Book despite this?',
   },
   hint: {
     free: '{{more}} more for {{free}} free',

@@ -11,7 +11,7 @@ export default {
     message: 'It has been delivered, refused or cancelled.',
   },
   hint: 'Lower whatever the shop does not take.',
-  ordered: 'Ordered {{quantity}}',
+  ordered: 'Ordered {{quantity}} at {{price}}',
   short: '{{quantity}} short',
   all: 'Deliver all',
   part: 'Deliver part',

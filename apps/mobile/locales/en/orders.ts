@@ -35,6 +35,7 @@ export default {
     free: '{{quantity}} free',
   },
   packOf: '{{name}} of {{factor}}',
-  unit: 'Unit',
   unknownProduct: 'Product not in the catalog',
+  rate: '{{price}} / {{unit}}',
+  percent: '{{percent}}%',
 } as const;

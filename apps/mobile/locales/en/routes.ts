@@ -4,15 +4,14 @@ export default {
   others: 'Other days',
   outstanding: 'Outstanding',
   progress: '{{visited}} of {{total}} visited',
-  start: 'Start {{name}}',
-  resume: 'Continue {{name}}',
+  start: 'Start today’s route',
+  resume: 'Continue the route',
   empty: {
     title: 'No routes assigned',
     message: 'Ask the office to give you a route, then sync.',
   },
   search: 'Search shops',
   filter: {
-    label: 'Show',
     all: 'All',
     pending: 'To visit',
     owing: 'Owing',
@@ -34,6 +33,5 @@ export default {
   next: 'Next: {{name}}',
   nextShop: 'Next shop',
   nextDelivery: 'Next delivery',
-  backToRoute: 'Back to the route',
   allDone: 'Every shop on this route is done for today.',
 } as const;

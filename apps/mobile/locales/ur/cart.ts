@@ -3,8 +3,8 @@ import type en from '../en/cart';
 
 export default {
   title: 'نیا آرڈر',
-  amending: '{{number}} میں ترمیم',
-  search: 'نام، کوڈ یا بارکوڈ',
+  amending: 'آرڈر میں ترمیم',
+  search: 'چیز تلاش کریں',
   scan: 'اسکین',
   inCart: 'کارٹ میں',
   category: 'قسم',
@@ -17,10 +17,8 @@ export default {
   lastOrder: '{{day}} کے {{items}}، آج کے ریٹ پر',
   leftOut: 'اب دستیاب نہیں، اس لیے شامل نہیں: {{names}}',
   pricesAsOf: 'ریٹ بمطابق {{time}}',
-  review: 'کارٹ دیکھیں',
   addProducts: 'اشیا شامل کریں',
   book: 'بک کریں',
-  saveChanges: 'محفوظ کریں',
   amended: 'آرڈر میں ترمیم ہو گئی',
   addNote: 'دفتر کے لیے نوٹ',
   clear: {
@@ -52,11 +50,6 @@ export default {
     left: 'اسٹاک {{quantity}}',
     short: 'اسٹاک میں صرف {{quantity}}',
     out: 'اسٹاک ختم',
-  },
-  credit: {
-    over: 'ادھار کی حد سے {{amount}} زیادہ',
-    bookAnyway: 'پھر بھی بک کریں',
-    title: 'اس کے باوجود بک کریں؟',
   },
   hint: {
     free: '{{more}} اور لیں، {{free}} مفت',

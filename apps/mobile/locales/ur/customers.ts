@@ -2,19 +2,15 @@ import type { Urdu } from '../catalog';
 import type en from '../en/customers';
 
 export default {
-  title: 'گاہک',
   gone: {
     title: 'یہ دکان اب آپ کے روٹ پر نہیں',
     message: 'دفتر نے اسے منتقل کر دیا ہے۔ آپ کا محفوظ کام پھر بھی بھیجا جائے گا۔',
   },
-  newOrder: 'نیا آرڈر',
   resumeOrder: 'آرڈر جاری رکھیں',
   payment: 'رقم وصولی',
   adjustment: 'ایڈجسٹمنٹ',
   ledger: 'کھاتہ',
   statement: 'گوشوارہ بھیجیں',
-  takeBack: 'مال واپسی',
-  repeat: 'پچھلا آرڈر دہرائیں',
   call: '{{phone}} پر کال کریں',
   cannotCall: 'اس آلے سے کال نہیں ہو سکتی۔',
   edit: 'تفصیل بدلیں',
@@ -23,16 +19,17 @@ export default {
   credit: {
     title: 'ادھار',
     limit: 'ادھار کی حد',
-    left: 'باقی گنجائش',
     over: 'حد سے زیادہ',
     terms: 'مدت',
     days_one: '{{count}} دن',
     days_other: '{{count}} دن',
     overdue: '{{amount}} کی مدت گزر چکی',
+    aged: '{{from}} سے {{to}} دن پرانا',
+    older: '{{days}} دن سے پرانا',
   },
   cheques: {
     title: 'چیک',
-    due: '{{bank}}، تاریخ {{day}}',
+    due: 'تاریخ {{day}}',
     held: 'کلیئر ہونا باقی',
     cleared: 'کلیئر',
     bounced: 'باؤنس',
@@ -74,6 +71,5 @@ export default {
     added_other: '{{count}} شامل ہوئیں',
     duplicates_one: '{{count}} دہرا نکلا',
     duplicates_other: '{{count}} دہرے نکلے',
-    refused: 'شامل نہیں ہو سکے',
   },
 } satisfies Urdu<typeof en>;

@@ -38,6 +38,7 @@ export default {
     free: '{{quantity}} مفت',
   },
   packOf: '{{name}} ({{factor}} عدد)',
-  unit: 'عدد',
   unknownProduct: 'یہ چیز فہرست میں نہیں',
+  rate: '{{price}} فی {{unit}}',
+  percent: '{{percent}}%',
 } satisfies Urdu<typeof en>;

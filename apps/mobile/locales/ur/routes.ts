@@ -7,15 +7,14 @@ export default {
   others: 'دوسرے دن',
   outstanding: 'کل بقایا',
   progress: '{{total}} میں سے {{visited}} وزٹ',
-  start: '{{name}} شروع کریں',
-  resume: '{{name}} جاری رکھیں',
+  start: 'آج کا روٹ شروع کریں',
+  resume: 'روٹ جاری رکھیں',
   empty: {
     title: 'کوئی روٹ نہیں ملا',
     message: 'دفتر سے روٹ لگوائیں، پھر سِنک کریں۔',
   },
   search: 'دکان تلاش کریں',
   filter: {
-    label: 'دکھائیں',
     all: 'سب',
     pending: 'باقی',
     owing: 'بقایا والے',
@@ -37,6 +36,5 @@ export default {
   next: 'اگلی: {{name}}',
   nextShop: 'اگلی دکان',
   nextDelivery: 'اگلی ڈیلیوری',
-  backToRoute: 'روٹ پر واپس',
   allDone: 'اس روٹ کی سب دکانیں آج مکمل ہو گئیں۔',
 } satisfies Urdu<typeof en>;

@@ -1,0 +1,30 @@
+import type { CatalogProduct } from '@fob/device';
+import type { Item, Milli, Minor, Percent } from '@fob/domain';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../ui';
+
+interface GoodsWords {
+  name(item: CatalogProduct | undefined): string;
+  /** "Carton of 24". */
+  pack(pack: NonNullable<Item['pack']>): string;
+  /** "Rs 50.00 / pc", or the price alone where there is no unit. */
+  rate(priceMinor: Minor, unit?: string): string;
+  /** "12 pc". */
+  quantity(qtyMilli: Milli, unit?: string): string;
+  percent(percent: Percent): string;
+}
+
+export function useGoodsWords(): GoodsWords {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return {
+    name: (item) => item?.product.name ?? t('orders.unknownProduct'),
+    pack: ({ name, factor }) => t('orders.packOf', { name, factor }),
+    rate: (priceMinor, unit) => {
+      const price = formats.money(priceMinor);
+      return unit ? t('orders.rate', { price, unit }) : price;
+    },
+    quantity: (qtyMilli, unit) => `${formats.quantity(qtyMilli)} ${unit ?? ''}`.trim(),
+    percent: (percent) => t('orders.percent', { percent }),
+  };
+}
