@@ -40,6 +40,10 @@ function uniquelyNamed(table: NamedTable): Check<NamedTable> {
   };
 }
 
+export function isEmail(text: string): boolean {
+  return /^[^\s@]+@[^\s@]+$/.test(text);
+}
+
 const checkUser: Check<'users'> = ({ id, name, email, role, active }, facts) => {
   const others = facts.all('users').filter((user) => user.id !== id);
   const hasAdmin = [...others, { role, active }].some((u) => u.role === 'admin' && u.active);
@@ -47,7 +51,7 @@ const checkUser: Check<'users'> = ({ id, name, email, role, active }, facts) => 
   return [
     ...filled(name, 'name'),
     ...filled(email, 'email'),
-    ...unless(/^[^\s@]+@[^\s@]+$/.test(email), 'invalid', 'email'),
+    ...unless(isEmail(email), 'invalid', 'email'),
     ...alone(id, facts.where('users', 'email', email), 'email', email),
     ...unless(hasAdmin || !wasAdmin, 'last_admin', active ? 'role' : 'active'),
   ];
