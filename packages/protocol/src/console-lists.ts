@@ -1,5 +1,4 @@
 import type {
-  CashDay,
   Command,
   Day,
   EpochMs,
@@ -9,6 +8,7 @@ import type {
   Origin,
   Reason,
   Records,
+  Register,
   Verdict,
 } from '@fob/domain';
 
@@ -20,6 +20,14 @@ export const LIST_LIMITS = {
   searchChars: 200,
 } as const;
 
+/** What the audit trail holds besides commands. A malformed command has lost its payload. */
+export interface OtherDeed {
+  id: Id;
+  kind: 'import' | 'review.settle' | 'malformed';
+  at: EpochMs;
+  payload: Record<string, unknown>;
+}
+
 /** A command as the office keeps it: who did what, and what came of it. Its id is the command's. */
 export interface AuditRow {
   id: Id;
@@ -28,7 +36,7 @@ export interface AuditRow {
   customerId: Id | null;
   origin: Origin;
   receivedAt: EpochMs;
-  command: Command;
+  command: Command | OtherDeed;
   verdict: Verdict;
   /** The name or number of the record that the command acts on, where it only gives an id. */
   subject: string;
@@ -42,7 +50,10 @@ export interface ReviewRow extends AuditRow {
   kind: ReviewKind;
   reasons: Reason[];
   /** Null while the item is open. */
-  settled: { action: string; userId: Id; at: EpochMs; note: string } | null;
+  reviewedAt: EpochMs | null;
+  reviewedBy: Id | null;
+  reviewAction: string | null;
+  reviewNote: string | null;
 }
 
 /** One sign-in of one user on one phone. */
@@ -52,12 +63,6 @@ export interface PhoneRow {
   prefix: string;
   lastContactAt: EpochMs;
   backlog: number;
-}
-
-/** A register with what its entries add up to now. After closing, any excess is an amendment. */
-export interface CashDayRow extends CashDay {
-  liveCollectedMinor: Minor;
-  liveExpensesMinor: Minor;
 }
 
 type PlainList = Exclude<
@@ -77,7 +82,7 @@ export interface ListRecords extends Pick<Records, PlainList> {
   customers: Records['customers'] & { balanceMinor: Minor };
   products: Records['products'] & { stockMilli: Milli };
   ledger: Records['ledger'] & { reversed: boolean };
-  cashDays: CashDayRow;
+  cashDays: Records['cashDays'] & { register: Register };
   audit: AuditRow;
   reviews: ReviewRow;
   phones: PhoneRow;

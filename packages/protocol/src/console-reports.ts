@@ -1,4 +1,4 @@
-import type { Day, Id, Method, Milli, Minor, Percent, Statement } from '@fob/domain';
+import type { Account, Ageing, Day, Id, Method, Milli, Minor, Percent } from '@fob/domain';
 import type { DayRange } from './sync-api';
 
 export const REPORT_LIMITS = { rangeDays: 366 } as const;
@@ -44,21 +44,19 @@ export interface CollectionsReport {
   totals: Record<Method, Minor>;
 }
 
-export interface AgeingRow {
+export interface AgeingRow extends Ageing {
   id: Id;
   name: string;
   routeName: string;
   balanceMinor: Minor;
   creditLimitMinor: Minor | null;
-  /** By domain's ageing buckets. They add up to the balance. */
-  buckets: Record<string, Minor>;
 }
 
 export interface AgeingReport {
   day: Day;
   /** Shops whose balance is not zero, the largest first. */
   shops: AgeingRow[];
-  totals: Pick<AgeingRow, 'balanceMinor' | 'buckets'>;
+  totals: Ageing & { balanceMinor: Minor };
 }
 
 export interface TaxFigures {
@@ -103,22 +101,15 @@ export interface StockReport {
   valueMinor: Minor;
 }
 
-/** A shop's account over some days, and how old its debt is today. */
-export interface Account {
-  statement: Statement;
-  balanceMinor: Minor;
-  buckets: Record<string, Minor>;
-}
-
 /** `GET /api/reports/{name}`: each report's query and answer. */
 export interface Reports {
   dashboard: { query: { day?: Day }; answer: Dashboard };
   collections: { query: DayRange; answer: CollectionsReport };
   ageing: { query: { routeId?: Id }; answer: AgeingReport };
   tax: { query: DayRange; answer: TaxReport };
-  loadSheet: { query: { routeId?: Id; to?: Day }; answer: LoadSheet };
+  loadSheet: { query: { routeId?: Id }; answer: LoadSheet };
   stock: { query: Record<string, never>; answer: StockReport };
-  account: { query: DayRange & { customerId: Id }; answer: Account };
+  account: { query: { customerId: Id }; answer: Account };
 }
 
 export type ReportName = keyof Reports;

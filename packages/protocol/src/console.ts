@@ -26,7 +26,7 @@ export interface CommandsResponse {
   verdicts: Verdict[];
 }
 
-/** The 422 problem document of a refusal: the reason's `code`, `field` and `params`. */
+/** The 422 problem document of a refusal: the reason's `code`, `field` and `about`. */
 export type Refusal = Reason & {
   status: number;
   title: string;
