@@ -1,8 +1,7 @@
 import type { Day } from '@fob/domain';
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { CALENDAR_IS_A_VIEW, SystemCalendar } from '../platform/system-calendar';
 import { Labelled, type Labelling } from './field-box';
 import { useFormats, useLocale } from './locale-context';
 import { PickerBox } from './picker-box';
@@ -16,17 +15,6 @@ export interface DayPickerProps extends Labelling {
   max?: Day;
 }
 
-// The system's calendar works in the phone's zone, so a day goes in and comes out as a local date.
-function localNoon(day: Day): Date {
-  return new Date(`${day}T12:00:00`);
-}
-
-function localDay(date: Date): Day {
-  return new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()))
-    .toISOString()
-    .slice(0, 10);
-}
-
 /** A day, chosen in the system's calendar: a dialog on Android, and in a sheet on iOS. */
 export function DayPicker({
   value,
@@ -38,20 +26,18 @@ export function DayPicker({
   const { t } = useTranslation();
   const { locale } = useLocale();
   const formats = useFormats();
-  const [shownDate, setShownDate] = useState<Date | null>(null);
-  const close = (): void => setShownDate(null);
-  const calendar = shownDate && (
-    <DateTimePicker
-      mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
-      locale={`${locale}@calendar=gregorian`}
-      value={shownDate}
-      minimumDate={min ? localNoon(min) : undefined}
-      maximumDate={max ? localNoon(max) : undefined}
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const calendar = open && (
+    <SystemCalendar
+      day={value}
+      min={min}
+      max={max}
+      locale={locale}
       onDismiss={close}
-      onValueChange={(_event, date) => {
+      onChoose={(day) => {
         close();
-        onChange(localDay(date));
+        onChange(day);
       }}
     />
   );
@@ -62,9 +48,9 @@ export function DayPicker({
         shown={value ? formats.day(value) : t('ui.choose')}
         icon="calendar"
         invalid={!!labelling.error}
-        onPress={() => setShownDate(value ? localNoon(value) : new Date())}
+        onPress={() => setOpen(true)}
       />
-      {calendar && Platform.OS === 'ios' ? (
+      {calendar && CALENDAR_IS_A_VIEW ? (
         <SheetFrame title={labelling.label} onClose={close}>
           {calendar}
         </SheetFrame>

@@ -5,8 +5,8 @@ import { NotoNastaliqUrdu_700Bold } from '@expo-google-fonts/noto-nastaliq-urdu/
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import type { Locale } from '@fob/domain';
-import { loadAsync } from 'expo-font';
 import { useEffect, useSyncExternalStore } from 'react';
+import { loadFontFiles } from '../platform/font-files';
 import type { Script } from './script';
 
 const FILES = {
@@ -29,7 +29,7 @@ function subscribe(listener: () => void): () => void {
 async function fetchScript(script: Script): Promise<void> {
   const { regular, bold } = FILES[script];
   try {
-    await loadAsync({ [`${script}-regular`]: regular, [`${script}-bold`]: bold });
+    await loadFontFiles({ [`${script}-regular`]: regular, [`${script}-bold`]: bold });
   } catch {
     // The system's typeface stands in, and the next text in this script asks again.
     requests.delete(script);

@@ -1,13 +1,5 @@
 import type { CatalogProduct } from '@fob/device';
-import {
-  type Customer,
-  dayOf,
-  dueTerms,
-  type Id,
-  itemsOf,
-  type Order,
-  quoteDelivery,
-} from '@fob/domain';
+import { type Customer, dueTerms, type Id, itemsOf, type Order, quoteDelivery } from '@fob/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useCommand, useSession } from '../../app';
@@ -44,7 +36,7 @@ export function DeliveryForm({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const toast = useToast();
-  const { timeZone } = useSession().company;
+  const { today } = useSession();
   const placeFound = usePlace();
   const delivery = useCommand('order.deliver');
   const refusal = useCommand('order.refuse');
@@ -69,7 +61,7 @@ export function DeliveryForm({
   }
 
   async function deliver(): Promise<void> {
-    const due = dueTerms(customer, dayOf(Date.now(), timeZone));
+    const due = dueTerms(customer, today);
     if (!(await save(() => delivery.submit({ ...ids, ...quote, ...due, ...placeFound() })))) return;
     navigation.replace('Document', { kind: 'invoice', id: delivery.id, customerId: customer.id });
   }
