@@ -29,7 +29,7 @@ function named<T extends TableName>(
 }
 
 /** From the brought-forward balance, so that the work does not grow with a shop's history. */
-async function balancesOf(reading: Reading, customerIds: Id[]): Promise<Map<Id, Minor>> {
+export async function balancesOf(reading: Reading, customerIds: Id[]): Promise<Map<Id, Minor>> {
   const { historyFrom } = await reading.company();
   const shops = reading.among('customerId', customerIds);
   const rows = await reading.select<{ id: Id; balanceMinor: Minor }>(

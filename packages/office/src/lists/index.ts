@@ -1,2 +1,3 @@
 export { LIST_NAMES, readList, streamList } from './read-list';
-export { QueryError } from './reading';
+export { QueryError, Reading } from './reading';
+export { balancesOf } from './catalog-lists';
