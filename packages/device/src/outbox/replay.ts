@@ -1,17 +1,25 @@
-import { type Command, type Context, type Facts, type Id, replayEffects } from '@fob/domain';
+import {
+  type Command,
+  type Context,
+  type Day,
+  type Effect,
+  type Facts,
+  type Id,
+  replayEffects,
+} from '@fob/domain';
 import { sql } from 'kysely';
 import { factsIn } from '../storage/facts';
 import { applyChanges } from '../storage/records';
 import type { Db } from '../storage/schema';
 import { recordEffects, RowChanges, rowIdOf } from './local-effects';
 
-export function phoneContext(facts: Facts, userId: Id, today: string): Context {
+export function phoneContext(facts: Facts, userId: Id, today: Day): Context {
   const user = facts.get('users', userId);
   if (!user) throw new Error('The first download has not ended');
   return { actor: { id: userId, role: user.role }, origin: 'phone', today };
 }
 
-function effectsOf(command: Command, facts: Facts, userId: Id): ReturnType<typeof replayEffects> {
+function effectsOf(command: Command, facts: Facts, userId: Id): Effect[] {
   return replayEffects(command, facts, phoneContext(facts, userId, command.day));
 }
 

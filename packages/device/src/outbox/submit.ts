@@ -5,23 +5,17 @@ import {
   type CommandOf,
   dayOf,
 } from '@fob/domain';
-import {
-  decide,
-  documentNumber,
-  type Effect,
-  type EpochMs,
-  type Facts,
-  type Id,
-} from '@fob/domain';
+import { decide, type Effect, type EpochMs, type Facts, type Id } from '@fob/domain';
 import { type Payloads, prefetchNeeds, type Reason, ruleOf } from '@fob/domain';
 import { checkCommand, SYNC_LIMITS } from '@fob/protocol';
 import { strToU8 } from 'fflate';
 import { removeDraft } from '../storage/drafts';
 import { factsIn } from '../storage/facts';
-import { readPhone, updatePhone } from '../storage/phone';
+import { updatePhone } from '../storage/phone';
 import { applyChanges } from '../storage/records';
 import type { Db } from '../storage/schema';
 import { recordEffects, RowChanges } from './local-effects';
+import { nextNumber } from './numbers';
 import { phoneContext } from './replay';
 
 /** What a form hands in. The device adds the time, the day and the document's number. */
@@ -55,22 +49,6 @@ interface Accepted {
   sequences?: string;
 }
 
-async function takeNumber(
-  db: Db,
-  { kind, payload }: Submission,
-): Promise<{ number: string; sequences: string } | undefined> {
-  const series = ruleOf({ kind }).series?.(payload);
-  if (series === undefined) return undefined;
-  const { prefix, sequences } = await readPhone(db);
-  if (prefix === null) throw new Error('The first download has not ended');
-  const taken = JSON.parse(sequences) as Record<string, number>;
-  const sequence = (taken[series] ?? 0) + 1;
-  return {
-    number: documentNumber(prefix, series, sequence),
-    sequences: JSON.stringify({ ...taken, [series]: sequence }),
-  };
-}
-
 function isTooLarge(json: string): boolean {
   const { commandBytes } = SYNC_LIMITS;
   return json.length * 3 > commandBytes && strToU8(json).length > commandBytes;
@@ -84,7 +62,8 @@ async function judge(
 ): Promise<Accepted | Refusal> {
   const facts = factsIn(db);
   const day = await facts.run(({ company }) => dayOf(now, company.timeZone));
-  const numbered = await takeNumber(db, submission);
+  const series = ruleOf(submission).series?.(submission.payload);
+  const numbered = series === undefined ? undefined : await nextNumber(db, series);
   const { id, kind } = submission;
   const payload = numbered
     ? { ...submission.payload, number: numbered.number }

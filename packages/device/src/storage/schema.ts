@@ -57,7 +57,7 @@ export interface OutboxRow {
 
 export interface StagedPageRow {
   seq: Generated<number>;
-  /** JSON: the reply's verdicts, conflicts and reload. */
+  /** JSON: the reply's verdicts and reload. */
   answers: string;
   /** JSON: the reply's changed rows. */
   changes: string;

@@ -2,7 +2,7 @@ import { type SyncResponse, type TableChanges, TABLES } from '@fob/protocol';
 import { applyChanges, clearTable } from '../storage/records';
 import { type Db, PHONE_TABLES } from '../storage/schema';
 
-export type Answers = Pick<SyncResponse, 'verdicts' | 'conflicts' | 'reload'>;
+export type Answers = Pick<SyncResponse, 'verdicts' | 'reload'>;
 export type Page = Answers & Pick<SyncResponse, 'changes'>;
 
 export async function applyPage(
@@ -15,11 +15,8 @@ export async function applyPage(
   await applyChanges(db, changes);
 }
 
-export async function stagePage(
-  db: Db,
-  { verdicts, conflicts, reload, changes }: Page,
-): Promise<void> {
-  const answers: Answers = { verdicts, conflicts, reload };
+export async function stagePage(db: Db, { verdicts, reload, changes }: Page): Promise<void> {
+  const answers: Answers = { verdicts, reload };
   await db
     .insertInto('stagedPages')
     .values({ answers: JSON.stringify(answers), changes: JSON.stringify(changes) })

@@ -6,6 +6,9 @@ import type { Db } from '../storage/schema';
 /** Settled commands are kept this long, to be sent again if the server is restored. */
 export const KEEP_COMMANDS_DAYS = 45;
 
+/** `historyFrom` moves a month at a time, so it may run this far ahead of the days that passed. */
+const HISTORY_STEP_DAYS = 31;
+
 const NOT_UNSENT = sql<boolean>`id not in (
   select entry.value ->> 1 from outbox, json_each(outbox.undo) as entry where state = 'queued')`;
 
@@ -41,8 +44,8 @@ export async function dropHistory(db: Db, historyFrom: Day): Promise<void> {
 export async function dropSettledCommands(db: Db, historyFrom: Day, now: EpochMs): Promise<void> {
   await db
     .deleteFrom('outbox')
-    .where(sql<boolean>`(state = 'accepted' or (state in ('rejected', 'conflict') and dismissed))`)
+    .where(sql<boolean>`(state = 'accepted' or (state = 'rejected' and dismissed))`)
     .where('settledAt', '<', now - KEEP_COMMANDS_DAYS * DAY_MS)
-    .where('settledUnder', '<', addDays(historyFrom, -KEEP_COMMANDS_DAYS))
+    .where('settledUnder', '<', addDays(historyFrom, -KEEP_COMMANDS_DAYS - HISTORY_STEP_DAYS))
     .execute();
 }

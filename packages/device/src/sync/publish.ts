@@ -1,5 +1,6 @@
 import {
   type Command,
+  type Day,
   type EpochMs,
   type Id,
   keepsLocalEffects,
@@ -13,7 +14,7 @@ import { replay, restoreRows } from '../outbox/replay';
 import { listOf } from '../storage/bulk';
 import { updatePhone } from '../storage/phone';
 import { applyChanges } from '../storage/records';
-import { type CommandState, type Db, OPEN_STATES, type PhoneRow } from '../storage/schema';
+import { type Db, OPEN_STATES, type PhoneRow } from '../storage/schema';
 import { type Answers, applyPage, applyStagedPage, type Page, stagedAnswers } from './pages';
 import { dropBroughtForward, dropHistory, dropSettledCommands } from './prune';
 
@@ -22,14 +23,11 @@ const SELF_CONTAINED = COMMAND_KINDS.filter((kind) => ruleOf({ kind }).selfConta
 /** What a whole download says of the phone's commands. A later page overrules an earlier one. */
 class Outcomes {
   readonly verdicts: Map<Id, Verdict>;
-  readonly conflicts: Set<Id>;
   readonly reloaded: boolean;
 
   constructor(pages: Answers[]) {
     this.verdicts = new Map(pages.flatMap((page) => page.verdicts));
-    this.conflicts = new Set(pages.flatMap((page) => page.conflicts ?? []));
     this.reloaded = pages.some((page) => page.reload);
-    for (const id of this.conflicts) this.verdicts.delete(id);
   }
 
   idsWhere(test: (verdict: Verdict) => boolean): Id[] {
@@ -43,10 +41,7 @@ class Outcomes {
  * been accepted stay: they are the office's own now, and it does not send them.
  */
 async function undoLocalEffects(db: Db, outcomes: Outcomes): Promise<number | undefined> {
-  const refused = [
-    ...outcomes.conflicts,
-    ...outcomes.idsWhere(({ status }) => status !== 'accepted'),
-  ];
+  const refused = outcomes.idsWhere(({ status }) => status !== 'accepted');
   const standing = sql<boolean>`(state = 'queued' and kind in ${listOf(SELF_CONTAINED)})`;
   const open = db.selectFrom('outbox').where('state', 'in', OPEN_STATES);
   const { fromSeq } = await open
@@ -78,16 +73,17 @@ async function storeOutcomes(
   db: Db,
   outcomes: Outcomes,
   now: EpochMs,
-  historyFrom: string,
+  historyFrom: Day,
 ): Promise<void> {
-  const rows: [Id, CommandState, string | null][] = [];
-  for (const [id, verdict] of outcomes.verdicts)
-    rows.push([id, verdict.status, JSON.stringify(verdict)]);
-  for (const id of outcomes.conflicts) rows.push([id, 'conflict', null]);
+  const rows = Array.from(outcomes.verdicts, ([id, verdict]) => [
+    id,
+    verdict.status,
+    JSON.stringify(verdict),
+  ]);
   if (rows.length === 0) return;
   await sql`update outbox
     set state = answer.value ->> 1, verdict = answer.value ->> 2, undo = null,
-      settledAt = coalesce(settledAt, ${now}), settledUnder = ${historyFrom}
+      settledAt = ${now}, settledUnder = ${historyFrom}
     from jsonb_each(${JSON.stringify(rows)}) as answer
     where outbox.id = answer.value ->> 0 and state in ('queued', 'held')`.execute(db);
 }
@@ -130,17 +126,11 @@ async function replayOpen(db: Db, userId: Id, fromSeq: number): Promise<void> {
  * Makes a finished download the phone's books, inside the caller's transaction: the office's rows,
  * with the effects of the commands that it has not settled worked out again on top of them.
  */
-export async function publish(
-  db: Db,
-  phone: PhoneRow,
-  last: Page,
-  now: EpochMs,
-): Promise<{ conflicted: boolean }> {
+export async function publish(db: Db, phone: PhoneRow, last: Page, now: EpochMs): Promise<void> {
   const staged = phone.stagedCursor === null ? [] : await stagedAnswers(db);
   const outcomes = new Outcomes([...staged, last]);
-  const conflicted = outcomes.conflicts.size > 0;
-  const news = last.changes.length + outcomes.verdicts.size > 0 || conflicted || outcomes.reloaded;
-  if (!news && phone.stagedCursor === null) return { conflicted };
+  const news = last.changes.length + outcomes.verdicts.size > 0 || outcomes.reloaded;
+  if (!news && phone.stagedCursor === null) return;
 
   const fromSeq = await undoLocalEffects(db, outcomes);
   for (const page of staged) await applyStagedPage(db, page);
@@ -159,5 +149,4 @@ export async function publish(
     await updatePhone(db, { prunedBefore: historyFrom });
   }
   if (fromSeq !== undefined) await replayOpen(db, phone.userId, fromSeq);
-  return { conflicted };
 }

@@ -1,6 +1,7 @@
-import type { EpochMs } from '@fob/domain';
+import type { EpochMs, Id } from '@fob/domain';
 import { SyncFailure, type SyncResponse } from '@fob/protocol';
 import { sql } from 'kysely';
+import { skipUsedNumbers } from '../outbox/numbers';
 import { NO_DOWNLOAD, readPhone, updatePhone } from '../storage/phone';
 import { listOf } from '../storage/bulk';
 import type { Db } from '../storage/schema';
@@ -15,8 +16,8 @@ export async function receive(
   reply: SyncResponse,
   now: EpochMs,
 ): Promise<boolean> {
-  if (reply.restored) {
-    await startOver(db);
+  if (reply.restored || reply.conflicts?.length) {
+    await startOver(db, reply.conflicts ?? []);
     return false;
   }
   requireAnswers(trip, reply);
@@ -24,6 +25,7 @@ export async function receive(
     await updatePhone(db, { prefix: reply.prefix, needsPrefix: 0, sequences: '{}' });
 
   const phone = await readPhone(db);
+  await skipUsedNumbers(db, phone, reply.changes);
   const page: Page = trip.request.cursor === null ? { ...reply, reload: 'all' } : reply;
   const awaitedSeq = Math.max(phone.awaitedSeq, await lastUnsentWithVerdict(db, trip, reply));
   if (reply.more || trip.throughSeq < awaitedSeq) {
@@ -39,16 +41,14 @@ export async function receive(
     return false;
   }
 
-  const { conflicted } = await publish(db, phone, page, now);
+  await publish(db, phone, page, now);
   await updatePhone(db, { ...NO_DOWNLOAD, cursor: reply.cursor, syncedAt: now });
-  // The refused command's local rows may have replaced the office's rows of the same ids.
-  if (conflicted) await startOver(db);
-  return !conflicted;
+  return true;
 }
 
 /** Otherwise the same batch would be sent again without a pause, for ever. */
-function requireAnswers({ request }: Trip, { verdicts, conflicts = [] }: SyncResponse): void {
-  const answered = new Set([...verdicts.map(([id]) => id), ...conflicts]);
+function requireAnswers({ request }: Trip, { verdicts }: SyncResponse): void {
+  const answered = new Set(verdicts.map(([id]) => id));
   if (request.commands.some(({ id }) => !answered.has(id))) throw new SyncFailure('server');
 }
 
@@ -72,8 +72,14 @@ async function lastUnsentWithVerdict(db: Db, trip: Trip, reply: SyncResponse): P
 /**
  * Forgets the cursor, and queues every kept command again with the verdict that it had. The screens
  * keep the old books until all of them are answered, so that no work seems to vanish meanwhile.
+ * A conflict needs this too: the command's local rows may have replaced the office's of the same ids.
  */
-async function startOver(db: Db): Promise<void> {
+async function startOver(db: Db, conflicts: Id[]): Promise<void> {
+  await db
+    .updateTable('outbox')
+    .set({ state: 'conflict', verdict: null, undo: null, dismissed: 0 })
+    .where('id', 'in', listOf(conflicts))
+    .execute();
   await db.deleteFrom('stagedPages').execute();
   await db
     .updateTable('outbox')
