@@ -21,7 +21,7 @@ export const SIGN_IN_PATHS = {
  * What tells a deactivated account from an ended session. It is the `error_description` of a
  * sign-in's `access_denied` and of a refresh's `invalid_grant`, and the `code` of an API call's 403.
  */
-export const ACCOUNT_INACTIVE = 'accountInactive';
+export const ACCOUNT_INACTIVE = 'account_inactive';
 
 /** A phone works for this long without reaching its server. */
 export const OFFLINE_SESSION_DAYS = 30;
@@ -36,7 +36,7 @@ export interface ProblemDocument {
   /** Stable. For a refused command it is the reason's code. */
   code: string;
   detail: string;
-  /** The offending part of the request, such as `lines[0].qty`. */
+  /** The offending part of the request, such as `lines.0.qty`. */
   field?: string;
 }
 
