@@ -18,9 +18,7 @@ async function buildServer(outdir) {
   const { dependencies } = JSON.parse(fs.readFileSync(path.join(ROOT, 'package.json'), 'utf8'));
   await esbuild.build({
     absWorkingDir: path.join(ROOT, 'apps/server/src'),
-    entryPoints: ['main.ts', 'transfer/import-process.ts'].filter((f) =>
-      fs.existsSync(path.join(ROOT, 'apps/server/src', f)),
-    ),
+    entryPoints: ['main.ts', 'side-jobs/side-process.ts'],
     entryNames: '[name]',
     outdir,
     bundle: true,

@@ -20,3 +20,4 @@ export * from './schema/tables';
 export { createCompany, listCompanyIds, writeCompany } from './write-company';
 export * from './lists';
 export { readReport } from './reports';
+export * from './transfer';

@@ -64,58 +64,64 @@ export type ImportKind = keyof typeof IMPORT_FIELDS;
 export type ImportField<K extends ImportKind = ImportKind> = (typeof IMPORT_FIELDS)[K][number];
 export const IMPORT_KINDS = Object.keys(IMPORT_FIELDS) as ImportKind[];
 
-export const REQUIRED_FIELDS: { [K in ImportKind]: readonly ImportField<K>[] } = {
+export const REQUIRED_FIELDS = {
   products: ['sku', 'name', 'price'],
   customers: ['name'],
   prices: ['price group', 'sku', 'price'],
   packs: ['sku', 'pack', 'factor', 'price'],
   schemes: ['name'],
   stock: ['sku', 'quantity'],
-};
+} as const satisfies { [K in ImportKind]: readonly ImportField<K>[] };
 
 /** What can be wrong with a file, in English. `%{name}` stands for one of the problem's `params`. */
 export const IMPORT_PROBLEMS = {
-  fileTooLarge: 'The file is larger than %{limit} MB. Split it.',
-  inflatesTooLarge: 'The workbook unpacks to more than %{limit} MB. Split it.',
-  tooManyRows: 'The file has more than %{limit} rows. Split it.',
-  tooManyColumns: 'The file has more than %{limit} columns.',
-  tooManyCells: 'The file has more than %{limit} cells. Remove unused columns, or split it.',
-  unreadableWorkbook: 'This is not a readable XLSX workbook. Save it again as XLSX or CSV.',
-  oldWorkbook: 'This is an XLS or password-protected workbook. Save it as plain XLSX or CSV.',
-  unknownEncoding: '"%{value}" is not a known text encoding. Try utf-8 or windows-1256.',
-  wrongEncoding:
+  file_too_large: 'The file is larger than %{limit} MB. Split it.',
+  inflates_too_large: 'The workbook unpacks to more than %{limit} MB. Split it.',
+  too_many_rows: 'The file has more than %{limit} rows. Split it.',
+  too_many_columns: 'The file has more than %{limit} columns.',
+  too_many_cells: 'The file has more than %{limit} cells. Remove unused columns, or split it.',
+  unreadable_workbook: 'This is not a readable XLSX workbook. Save it again as XLSX or CSV.',
+  old_workbook: 'This is an XLS or password-protected workbook. Save it as plain XLSX or CSV.',
+  unknown_encoding: '"%{value}" is not a known text encoding. Try utf-8 or windows-1256.',
+  wrong_encoding:
     'The text is not valid in the encoding %{encoding}. Name the encoding, such as windows-1256, or save the file as CSV UTF-8.',
-  emptyFile: 'The file is empty.',
-  noSuchColumn: 'The file has no column "%{value}".',
-  missingColumn: 'No column was found for "%{field}". Map one of the columns to it.',
-  repeatedField: 'This column and "%{other}" both hold "%{field}". Choose one.',
-  brokenQuotes: 'A quotation mark is not closed properly, so the cells cannot be told apart.',
-  cellCount:
+  empty_file: 'The file is empty.',
+  no_such_column: 'The file has no column "%{value}".',
+  missing_column: 'No column was found for "%{field}". Map one of the columns to it.',
+  repeated_field: 'This column and "%{other}" both hold "%{field}". Choose one.',
+  broken_quotes: 'A quotation mark is not closed properly, so the cells cannot be told apart.',
+  cell_count:
     'The row has %{cells} cells, but the headings have %{headings}. Put quotes around text that holds the separator.',
-  totalsRow: 'This looks like a row of totals. Delete it.',
+  totals_row: 'This looks like a row of totals. Delete it.',
   required: 'A value is required.',
-  errorCell: 'The cell holds the spreadsheet error %{value}.',
-  lostLetters: 'The letters were lost when the file was saved ("%{value}"). Save it as XLSX.',
-  lostDigits:
+  error_cell: 'The cell holds the spreadsheet error %{value}.',
+  lost_letters: 'The letters were lost when the file was saved ("%{value}"). Save it as XLSX.',
+  lost_digits:
     'The spreadsheet turned this code into the exponent %{value} and lost digits. Format the column as text and enter it again.',
-  dateForText: 'The spreadsheet turned this cell into the date %{value}. Format it as text.',
-  notNumber: '"%{value}" is not a number.',
-  decimalComma: '"%{value}" has a decimal comma. In a comma-separated file, use a dot.',
-  ambiguousNumber: '"%{value}" could hold thousands or decimals. Write it as %{whole} or %{exact}.',
-  tooManyDecimals: '"%{value}" has more than %{limit} decimals.',
-  outOfRange: '"%{value}" must be between %{min} and %{max}.',
-  notYesOrNo: '"%{value}" is neither yes nor no.',
-  notDay: '"%{value}" is not a clear date. Write it as year-month-day, such as 2027-01-31.',
-  repeatedRow: 'Row %{other} is already about "%{value}".',
-  unknownProduct: 'No product has the sku "%{value}". Import the products first.',
-  unknownPack: 'The product has no pack "%{value}". Import the packs first.',
-  ambiguousCustomer: 'More than one shop matches "%{value}". Give them codes.',
-  openingDiffers:
+  lost_zero:
+    'The spreadsheet took this barcode for the number %{value} and dropped its leading zero. Format the column as text and enter it again.',
+  too_long: 'The text is longer than %{limit} characters.',
+  too_many: 'There can be at most %{limit} of these.',
+  date_for_text: 'The spreadsheet turned this cell into the date %{value}. Format it as text.',
+  not_number: '"%{value}" is not a number.',
+  decimal_comma: '"%{value}" has a decimal comma. In a comma-separated file, use a dot.',
+  ambiguous_number:
+    '"%{value}" could hold thousands or decimals. Write it as %{whole} or %{exact}.',
+  too_many_decimals: '"%{value}" has more than %{limit} decimals.',
+  out_of_range: '"%{value}" must be between %{min} and %{max}.',
+  not_yes_or_no: '"%{value}" is neither yes nor no.',
+  not_day: '"%{value}" is not a clear date. Write it as year-month-day, such as 2027-01-31.',
+  repeated_row: 'Row %{other} is already about "%{value}".',
+  unknown_product: 'No product has the sku "%{value}". Import the products first.',
+  unknown_pack: 'The product has no pack "%{value}". Import the packs first.',
+  ambiguous_customer: 'More than one shop matches "%{value}". Give them codes.',
+  opening_differs:
     'The shop already has the opening balance %{value}. Record an adjustment to correct it.',
-  unclearOffer:
+  unclear_offer:
     'Give sku, quantity and free quantity; or sku, quantity and discount; or order value and discount.',
-  offerDiffers: 'This row does not continue the slabs that row %{other} began.',
-  incompleteScheme: 'Row %{other} of this scheme has a problem.',
+  offer_differs: 'Row %{other} has the same name, but is not a further slab of this offer.',
+  ambiguous_scheme: 'More than one scheme is called "%{value}". Rename one of them.',
+  incomplete_scheme: 'Row %{other} of this scheme has a problem.',
 } as const;
 
 export type ImportProblemCode = keyof typeof IMPORT_PROBLEMS;
