@@ -102,6 +102,7 @@ function startOf({ cursor, skip }: PageRequest, head: Head, reload: Reload | nul
   const { position } = cursor;
   if (!position) return newPass(cursor.version, head, reload, skip);
   if (!reload) return position;
+  // The scope changed in mid-download. A pass that reloads all sends no removals, so it starts over.
   return newPass(position.since, head, position.reload === 'all' ? 'all' : reload, position.skip);
 }
 
@@ -125,6 +126,6 @@ export async function readPage(books: Books, actor: Actor, request: PageRequest)
     verdicts: page.verdicts,
     changes: [...page.tables.values()],
     cursor: { version: head.version, token: head.token, scope, position },
-    reload,
+    reload: reload && start.reload,
   };
 }
