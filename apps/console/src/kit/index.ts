@@ -11,6 +11,7 @@ export type { Unfilled } from './action-form';
 export { Arch } from './arch';
 export * from './buttons';
 export * from './command-form';
+export { CopyText } from './copy-text';
 export { DialogButton } from './dialog-button';
 export { EmptyState } from './empty-state';
 export { Failure, Loaded } from './failure';

@@ -52,4 +52,5 @@ export default {
   tooLarge: 'لا يمكن أن يزيد على %{max}',
   tooManyDecimals: 'أكبر عدد للخانات العشرية %{decimals}',
   aboveZero: 'يجب أن يزيد على الصفر',
+  open: 'فتح',
 } satisfies Strings<'kit'>;

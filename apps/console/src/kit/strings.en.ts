@@ -52,6 +52,7 @@ const strings = {
   tooLarge: 'Cannot be more than %{max}',
   tooManyDecimals: 'Use at most %{decimals} decimals',
   aboveZero: 'Must be more than zero',
+  open: 'Open',
 };
 
 export default strings;

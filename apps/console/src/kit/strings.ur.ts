@@ -53,4 +53,5 @@ export default {
   tooLarge: '%{max} سے زیادہ نہیں ہو سکتا',
   tooManyDecimals: 'اعشاریہ کے بعد زیادہ سے زیادہ %{decimals} ہندسے لکھیں',
   aboveZero: 'صفر سے زیادہ ہونا چاہیے',
+  open: 'کھولیں',
 } satisfies Strings<'kit'>;

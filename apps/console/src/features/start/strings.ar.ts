@@ -1,0 +1,32 @@
+import type { Strings } from '../../i18n/catalog';
+
+export default {
+  title: 'البدء',
+  progress: 'المنجز %{done} من %{all}',
+  done: 'تم',
+  welcome: 'خطوات قليلة حتى أول طلب.',
+  next: 'التالي: %{step}.',
+  continue: 'متابعة الإعداد',
+  products: 'أدخل منتجاتك',
+  productsHint: 'يكفي أي جدول بيانات فيه رمز واسم وسعر.',
+  importProducts: 'استيراد المنتجات',
+  customers: 'أدخل محلاتك',
+  customersHint: 'مع خطوط سيرها وما عليها، إن توفر ذلك.',
+  importCustomers: 'استيراد العملاء',
+  salesman: 'أضف مندوبًا',
+  salesmanHint: 'يدخل من هاتفه بالبريد وكلمة المرور اللذين تعطيه إياهما.',
+  addSalesman: 'إضافة مندوب',
+  route: 'كلّفه بخط سير',
+  routeHint: 'لا يحمل هاتفه إلا محلات خطوطه.',
+  openRoutes: 'فتح خطوط السير',
+  phone: 'اربط هاتفه',
+  phoneHint: 'يمسح هذا الرمز ثم يسجّل الدخول.',
+  code: 'رمز QR لعنوان التطبيق',
+  address: 'عنوان التطبيق',
+  loopback:
+    'يعمل هذا العنوان على هذا الحاسوب فقط. للهواتف شغّل الخادم بعنوان https في PUBLIC_URL، وافتح المكتب منه.',
+  order: 'احجز أول طلب',
+  orderHint: 'يصل إلى هنا فور اتصال الهاتف.',
+  openOrders: 'فتح الطلبات',
+  later: 'يمكن ضبط العنوان والشعار والتوصيل والمخزون والضريبة في أي وقت:',
+} satisfies Strings<'start'>;
