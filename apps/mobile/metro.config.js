@@ -7,8 +7,17 @@ config.resolver.assetExts.push('wasm');
 
 // sqlite-wasm names its own workers without the "./" that Metro needs.
 const SQLITE_WORKERS = new Set(['sqlite3-worker1.mjs', 'sqlite3-opfs-async-proxy.js']);
-config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(context, SQLITE_WORKERS.has(name) ? `./${name}` : name, platform);
+const SQLITE_LOADER = require.resolve('./platform/sqlite-wasm.ts');
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (SQLITE_WORKERS.has(name)) return context.resolveRequest(context, `./${name}`, platform);
+  if (name === '@sqlite.org/sqlite-wasm' && context.originModulePath !== SQLITE_LOADER) {
+    return { type: 'sourceFile', filePath: SQLITE_LOADER };
+  }
+  // TypeBox's ES build declares an `Object` of its own, which breaks the exports that Metro writes.
+  const isESMImport = context.isESMImport && !name.startsWith('@sinclair/typebox');
+  return context.resolveRequest({ ...context, isESMImport }, name, platform);
+};
 
 // A module is evaluated when it is first used, which keeps it out of the start-up.
 config.transformer.getTransformOptions = async () => ({

@@ -16,7 +16,11 @@ const SAFE_MESSAGES = new Set(['SyncFailure', 'DeviceOpenError']);
 
 function scrub(event: Event): void {
   for (const error of event.errors) {
-    if (!SAFE_MESSAGES.has(error.errorClass)) error.errorMessage = '';
+    if (SAFE_MESSAGES.has(error.errorClass)) continue;
+    // A stack's text begins with the message, whose later lines can be mistaken for frames.
+    const laterLines = error.errorMessage.split('\n').slice(1).join();
+    error.stacktrace = error.stacktrace.filter(({ file }) => !laterLines.includes(file));
+    error.errorMessage = '';
   }
   // A thrown value that is no Error is attached whole, under the name of whatever caught it.
   const { metaData } = (event as unknown as { toJSON(): { metaData: object } }).toJSON();

@@ -16,7 +16,7 @@ export const ownServer = (): string | undefined => process.env.EXPO_PUBLIC_SERVE
 export const leaveForServer: (server: string) => boolean = () => false;
 
 /** AppAuth gives these for a closed browser: the first on Android, the second on iOS. */
-const ABANDONED = /cancel|general error -3\b/i;
+const ABANDONED = /cancel|appauth\.general\D+3\b/i;
 
 function failureOf(error: unknown): SignInResult {
   const { code, message } = error as { code?: string; message?: string };
