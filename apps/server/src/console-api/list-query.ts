@@ -39,10 +39,10 @@ export function parseFilter(text = '{}'): ListFilter {
   if (filterCheck.Check(filter)) return filter as ListFilter;
   const { searchChars, valuesPerFilter } = LIST_LIMITS;
   const values = `texts of up to ${searchChars} characters, lists of up to ${valuesPerFilter} texts, booleans or nulls`;
-  throw invalidField('filter', `expected a JSON object of ${values}`, 400);
+  throw invalidField('filter', `expected a JSON object of ${values}`, { status: 400 });
 }
 
 /** For `catch`: what a list or report does not offer is the sender's mistake. */
 export function refuseBadQuery(error: unknown): never {
-  throw error instanceof QueryError ? invalidField(error.field, error.message, 400) : error;
+  throw error instanceof QueryError ? invalidField(error.field, error.message, { status: 400 }) : error;
 }
