@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     minHeight: 22,
     paddingHorizontal: SPACE.sm,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.tile,
   },
   label: { flexShrink: 1 },
 });

@@ -23,21 +23,18 @@ export interface Question {
 
 type Confirm = (question: Question) => Promise<boolean>;
 
-interface ConfirmSheetProps extends Question {
+interface AskedQuestion extends Question {
   onAnswer: (confirmed: boolean) => void;
 }
 
-export function ConfirmSheet({
-  title,
-  message,
-  details,
+export function Answers({
   confirmLabel,
   cancelLabel,
   danger,
   onAnswer,
-}: ConfirmSheetProps): ReactElement {
+}: AskedQuestion): ReactElement {
   const { t } = useTranslation();
-  const footer = (
+  return (
     <>
       <Button
         kind={danger ? 'danger' : 'primary'}
@@ -51,8 +48,12 @@ export function ConfirmSheet({
       />
     </>
   );
+}
+
+function ConfirmSheet(question: AskedQuestion): ReactElement {
+  const { title, message, details, onAnswer } = question;
   return (
-    <SheetFrame title={title} onClose={() => onAnswer(false)} footer={footer}>
+    <SheetFrame title={title} onClose={() => onAnswer(false)} footer={<Answers {...question} />}>
       {!!message && <Text color="inkSoft">{message}</Text>}
       {details}
     </SheetFrame>
@@ -62,7 +63,7 @@ export function ConfirmSheet({
 const ConfirmContext = createContext<Confirm | null>(null);
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
-  const [waiting, setWaiting] = useState<ConfirmSheetProps[]>([]);
+  const [waiting, setWaiting] = useState<AskedQuestion[]>([]);
   const confirm = useCallback<Confirm>(
     (question) =>
       new Promise((resolve) => {

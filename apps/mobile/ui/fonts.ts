@@ -9,7 +9,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { loadFontFiles } from '../platform/font-files';
 import type { Script } from './script';
 
-const FILES = {
+export const FONT_FILES = {
   latin: { regular: Nunito_600SemiBold, bold: Nunito_800ExtraBold },
   nastaliq: { regular: NotoNastaliqUrdu_500Medium, bold: NotoNastaliqUrdu_700Bold },
   naskh: { regular: NotoNaskhArabic_500Medium, bold: NotoNaskhArabic_700Bold },
@@ -27,7 +27,7 @@ function subscribe(listener: () => void): () => void {
 }
 
 async function fetchScript(script: Script): Promise<void> {
-  const { regular, bold } = FILES[script];
+  const { regular, bold } = FONT_FILES[script];
   try {
     await loadFontFiles({ [`${script}-regular`]: regular, [`${script}-bold`]: bold });
   } catch {

@@ -22,6 +22,7 @@ export { UiProvider } from './provider';
 export { ReasonSheet } from './reason-sheet';
 export { Divider, Figure, Row, SectionTitle } from './row';
 export { Screen } from './screen';
+export { joinParts } from './script';
 export { SearchField } from './search-field';
 export { Sheet } from './sheet';
 export { Inline, Stack } from './stack';

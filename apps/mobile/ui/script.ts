@@ -4,10 +4,12 @@ export type Script = 'latin' | 'nastaliq' | 'naskh';
 
 const ARABIC = '\\u0600-\\u06FF\\u0750-\\u077F\\uFB50-\\uFDFF\\uFE70-\\uFEFC';
 const HAS_ARABIC = new RegExp(`[${ARABIC}]`);
-const HAS_LATIN = /[A-Za-z]/;
-const FIRST_LETTER_IS_LATIN = new RegExp(`^[^${ARABIC}\\u200F]*[A-Za-z]`);
+const HAS_LATIN_OR_ISOLATE = /[A-Za-z\u2068]/;
+// Platforms disagree on whether a letter inside an isolate can be a paragraph's first.
+const OPENS_IN_ARABIC = new RegExp(`^[^A-Za-z\\u2068]*[${ARABIC}]`);
 const URDU_LETTERS = /[ٹڈڑںھہےکیگچپژ]/;
-const LATIN_RUN = /([A-Za-z0-9](?:[ -~\u00A0]*[A-Za-z0-9%])?)/;
+// A run takes the spaces beside it, since Nastaliq's own are too narrow to set a figure off.
+const LATIN_RUN = /([ \u2068]*[A-Za-z0-9·/][ -~·\u00A0\u2068\u2069]*)/;
 
 /** The script that sets a text's typeface. In English, its letters tell Urdu from Arabic. */
 export function scriptOf(text: string, locale: Locale): Script {
@@ -26,7 +28,14 @@ export function splitLatinRuns(text: string): string[] {
  * may belong to a name. Returns the mark that makes such a sentence follow the app's direction.
  */
 export function directionMark(text: string, rtl: boolean): string {
-  if (!HAS_ARABIC.test(text) || !HAS_LATIN.test(text)) return '';
-  if (FIRST_LETTER_IS_LATIN.test(text)) return rtl ? '\u200F' : '';
-  return rtl ? '' : '\u200E';
+  if (!HAS_ARABIC.test(text)) return '';
+  if (rtl) return OPENS_IN_ARABIC.test(text) ? '' : '\u200F';
+  return HAS_LATIN_OR_ISOLATE.test(text) ? '\u200E' : '';
+}
+
+/** Joins the parts that there are with a dot, so that no part's direction reorders its neighbour. */
+export function joinParts(...parts: (string | undefined)[]): string {
+  const present = parts.filter((part): part is string => !!part);
+  const mixed = present.length > 1 && present.some((part) => HAS_ARABIC.test(part));
+  return present.map((part) => (mixed ? `\u2068${part}\u2069` : part)).join(' · ');
 }

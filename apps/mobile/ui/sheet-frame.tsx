@@ -29,6 +29,7 @@ export interface SheetFrameProps {
 }
 
 const RISE_MS = 140;
+const DISMISSAL_MS = 50;
 
 function useRise(): Animated.Value {
   const [offset] = useState(() => new Animated.Value(SPACE.xl * 2));
@@ -39,6 +40,16 @@ function useRise(): Animated.Value {
     return () => rise.stop();
   }, [offset]);
   return offset;
+}
+
+/** iOS refuses to present a modal while the one that it replaces is being dismissed. */
+function useTurnToShow(): boolean {
+  const [ready, setReady] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(() => setReady(true), DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return ready;
 }
 
 /** The arched panel that rises from the bottom. It is open for as long as it is rendered. */
@@ -53,9 +64,11 @@ export function SheetFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useKeyboardShown() ? 0 : insets.bottom;
+  const visible = useTurnToShow();
   const translateY = useRise();
   return (
     <Modal
+      visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { ConfirmSheet } from './confirm';
+import { Keyboard } from 'react-native';
+import { Answers } from './confirm';
 import { useDiscardQuestion } from './leave-guard';
+import { Notice } from './notice';
 import { SheetFrame, type SheetFrameProps } from './sheet-frame';
 
 interface SheetProps extends SheetFrameProps {
@@ -9,18 +11,23 @@ interface SheetProps extends SheetFrameProps {
 }
 
 /** A bottom sheet, open for as long as it is rendered. */
-export function Sheet({ dirty, onClose, children, ...frame }: SheetProps): ReactElement {
+export function Sheet({ dirty, onClose, footer, ...frame }: SheetProps): ReactElement {
   const [asking, setAsking] = useState(false);
   const question = useDiscardQuestion();
+
+  function ask(): void {
+    Keyboard.dismiss();
+    setAsking(true);
+  }
+
+  // Asked in the footer and not in a second sheet, since iOS shows one modal at a time.
+  const answers = (
+    <>
+      <Notice message={question.title} />
+      <Answers {...question} onAnswer={(discard) => (discard ? onClose() : setAsking(false))} />
+    </>
+  );
   return (
-    <SheetFrame {...frame} onClose={dirty ? () => setAsking(true) : onClose}>
-      {children}
-      {asking && (
-        <ConfirmSheet
-          {...question}
-          onAnswer={(discard) => (discard ? onClose() : setAsking(false))}
-        />
-      )}
-    </SheetFrame>
+    <SheetFrame {...frame} onClose={dirty ? ask : onClose} footer={asking ? answers : footer} />
   );
 }

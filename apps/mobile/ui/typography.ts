@@ -4,21 +4,24 @@ import type { Script } from './script';
 export const TEXT_SIZES = { caption: 13, body: 16, row: 18, title: 22, headline: 32 } as const;
 export type TextSize = keyof typeof TEXT_SIZES;
 
-/** Nastaliq hangs its words on a slope, so it is set a little smaller on a much taller line. */
-const METRICS: Record<Script, { scale: number; leading: number }> = {
-  latin: { scale: 1, leading: 1.32 },
-  naskh: { scale: 1.04, leading: 1.55 },
-  nastaliq: { scale: 0.92, leading: 2.1 },
+/**
+ * Nastaliq's thin strokes need a size more than Latin captions have. Its words hang on a slope, on
+ * a line twice as tall, and their tails need room under the last line.
+ */
+const METRICS: Record<Script, { smallest: number; leading: number; tail: number }> = {
+  latin: { smallest: 13, leading: 1.32, tail: 0 },
+  naskh: { smallest: 14, leading: 1.55, tail: 0 },
+  nastaliq: { smallest: 14, leading: 1.9, tail: 0.3 },
 };
-const SMALLEST = TEXT_SIZES.caption;
 
-export function textMetrics(
-  size: TextSize,
-  script: Script,
-): { fontSize: number; lineHeight: number } {
-  const { scale, leading } = METRICS[script];
-  const fontSize = Math.max(SMALLEST, Math.round(TEXT_SIZES[size] * scale));
-  return { fontSize, lineHeight: Math.round(fontSize * leading) };
+export function textMetrics(size: TextSize, script: Script): TextStyle {
+  const { smallest, leading, tail } = METRICS[script];
+  const fontSize = Math.max(smallest, TEXT_SIZES[size]);
+  return {
+    fontSize,
+    lineHeight: Math.round(fontSize * leading),
+    paddingBottom: Math.round(fontSize * tail),
+  };
 }
 
 export type Alignment = 'start' | 'center' | 'end';

@@ -3,7 +3,16 @@ import { cartEntriesOf, type Id, type Order } from '@fob/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../app';
-import { Chip, ChipBar, Notice, Screen, Stack, useKeyboardShown } from '../../ui';
+import {
+  Chip,
+  ChipBar,
+  Notice,
+  Screen,
+  Stack,
+  useKeyboardShown,
+  Divider,
+  joinParts,
+} from '../../ui';
 import { useGoodsWords } from '../orders/use-goods-words';
 import type { CartParams } from './cart-draft';
 import { counted } from './cart-entries';
@@ -40,7 +49,7 @@ function LeftOut({ cart }: { cart: Cart }): ReactElement | null {
   );
   return (
     <Stack padded="sides">
-      <Notice dense message={t('cart.leftOut', { names: names.join(' · ') })} />
+      <Notice dense message={t('cart.leftOut', { names: joinParts(...names) })} />
     </Stack>
   );
 }
@@ -110,6 +119,7 @@ export function CartView({ cart, params, searching, onScan }: CartViewProps): Re
           />
         </ChipBar>
       )}
+      <Divider />
       <LeftOut cart={cart} />
       {reviewing ? (
         <ReviewList cart={cart} takesNote={!amending} onBrowse={() => browse({})} />

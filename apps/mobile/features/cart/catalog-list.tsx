@@ -11,6 +11,7 @@ import {
   Row,
   SectionTitle,
   useFormats,
+  joinParts,
 } from '../../ui';
 import { ProductRow } from './product-row';
 import type { Cart } from './use-cart';
@@ -33,7 +34,7 @@ function usualFirst(usual: CatalogProduct[], found: CatalogProduct[]): Entry[] {
 function RepeatRow({ order, onPress }: { order: Order; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const items = t('orders.items', { count: cartEntriesOf(order).length });
-  const subtitle = t('cart.lastOrder', { items, day: useFormats().day(order.day) });
+  const subtitle = joinParts(items, useFormats().day(order.day));
   return (
     <Row
       highlighted

@@ -25,7 +25,7 @@ const Row = memo(function Row({ count, priceGroupId, reviewing, ...news }: RowPr
     return (
       <Fragment key={pack?.name}>
         <QuantityLine
-          title={pack ? words.pack(pack) : product.name}
+          title={pack ? words.pack(pack) : words.name(item)}
           detail={words.rate(priceFor(pack ?? product, priceGroupId), pack ? '' : item.unit)}
           secondary={!!pack}
           name={pack ? `${product.name}, ${pack.name}` : product.name}

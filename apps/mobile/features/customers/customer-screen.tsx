@@ -14,6 +14,7 @@ import {
   TileGrid,
   useFormats,
   WorkMark,
+  joinParts,
 } from '../../ui';
 import { type CartDraft, draftKey } from '../cart/cart-draft';
 import { ShopOrders } from '../orders/shop-orders';
@@ -84,7 +85,7 @@ function Shop({ account }: { account: ShopAccount }): ReactElement {
   return (
     <Screen
       title={customer.name}
-      subtitle={[customer.area, account.priceGroup?.name].filter(Boolean).join(' · ')}
+      subtitle={joinParts(customer.area, account.priceGroup?.name)}
       actions={<CallButton phone={customer.phone} />}
       hero={<HeaderBalance minor={account.balanceMinor} />}
       body="flush"

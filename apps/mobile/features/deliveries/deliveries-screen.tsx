@@ -16,6 +16,7 @@ import {
   Text,
   useFormats,
   WorkMark,
+  joinParts,
 } from '../../ui';
 
 function DeliveryRow({ delivery, stop }: { delivery: Delivery; stop: number }): ReactElement {
@@ -28,7 +29,7 @@ function DeliveryRow({ delivery, stop }: { delivery: Delivery; stop: number }): 
       testID="delivery"
       leading={<Arch width={34} label={formats.number(stop)} />}
       title={customer.name}
-      subtitle={[customer.area, formats.day(order.day)].filter(Boolean).join(' · ')}
+      subtitle={joinParts(customer.area, formats.day(order.day))}
       onPress={() => navigation.navigate('Delivery', { orderId: order.id })}
     >
       <Inline wrap>

@@ -12,6 +12,7 @@ import {
   Text,
   useLeaveGuard,
   useToast,
+  joinParts,
 } from '../../ui';
 import { CallButton } from '../customers/call-button';
 import { BillTotals } from '../orders/bill-totals';
@@ -76,7 +77,7 @@ export function DeliveryForm({
   return (
     <Screen
       title={customer.name}
-      subtitle={[order.number, customer.area].filter(Boolean).join(' · ')}
+      subtitle={joinParts(order.number, customer.area)}
       actions={<CallButton phone={customer.phone} />}
       body="flush"
       footer={

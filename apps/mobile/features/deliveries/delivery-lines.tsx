@@ -23,13 +23,13 @@ export function DeliveryLine({
   const formats = useFormats();
   const words = useGoodsWords();
   const name = words.name(product);
-  const ordered = words.quantity(item.qtyMilli, item.pack?.name ?? product?.unit);
+  const ordered = formats.quantity(item.qtyMilli);
   const shortMilli = item.qtyMilli - deliveredMilli;
   return (
     <GoodsRow testID="product">
       <QuantityLine
         title={name}
-        detail={t('deliveries.ordered', { quantity: ordered, price: words.rate(item.priceMinor) })}
+        detail={words.chargedRate(item, product)}
         name={item.pack ? `${name}, ${item.pack.name}` : name}
         valueMilli={deliveredMilli}
         maxMilli={item.qtyMilli}
@@ -40,7 +40,7 @@ export function DeliveryLine({
           <Badge
             tone="waiting"
             icon="alert"
-            label={t('deliveries.short', { quantity: formats.quantity(shortMilli) })}
+            label={t('deliveries.short', { quantity: formats.quantity(shortMilli), ordered })}
           />
         </Inline>
       )}

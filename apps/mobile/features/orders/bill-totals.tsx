@@ -13,6 +13,12 @@ export function BillTotals({ totals }: { totals: Totals }): ReactElement {
         value={money(totals.subtotalMinor)}
         testID="subtotal"
       />
+      <Figure label={t('orders.bill.tax')} value={money(totals.taxMinor)} testID="tax" />
+      {totals.furtherTaxMinor > 0 && (
+        <Figure label={t('orders.bill.furtherTax')} value={money(totals.furtherTaxMinor)} />
+      )}
+      <Divider />
+      <Figure strong label={t('orders.bill.total')} value={money(totals.totalMinor)} />
       {totals.discountMinor > 0 && (
         <Figure
           label={t('orders.bill.discount')}
@@ -20,12 +26,6 @@ export function BillTotals({ totals }: { totals: Totals }): ReactElement {
           color="good"
         />
       )}
-      <Figure label={t('orders.bill.tax')} value={money(totals.taxMinor)} testID="tax" />
-      {totals.furtherTaxMinor > 0 && (
-        <Figure label={t('orders.bill.furtherTax')} value={money(totals.furtherTaxMinor)} />
-      )}
-      <Divider />
-      <Figure strong label={t('orders.bill.total')} value={money(totals.totalMinor)} />
     </Panel>
   );
 }

@@ -3,7 +3,7 @@ import { priceReturn, type ReturnedLine } from '@fob/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useCommand } from '../../app';
-import { Button, ReasonSheet, Screen, useFormats, useLeaveGuard } from '../../ui';
+import { Button, ReasonSheet, Screen, useFormats, useLeaveGuard, joinParts } from '../../ui';
 import { TotalBar } from '../orders/total-bar';
 import { CONDITIONS, NOTHING, ReturnLine, type Taken } from './return-line';
 
@@ -44,7 +44,7 @@ export function ReturnForm({ details }: { details: InvoiceDetails }): ReactEleme
   return (
     <Screen
       title={t('returns.title')}
-      subtitle={`${invoice.number} · ${formats.day(invoice.day)}`}
+      subtitle={joinParts(invoice.number, formats.day(invoice.day))}
       body="flush"
       footer={
         <TotalBar caption={t('returns.credit')} totalMinor={creditMinor}>

@@ -2,7 +2,7 @@ import type { CatalogProduct } from '@fob/device';
 import type { Line, Milli } from '@fob/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../ui';
+import { Text, joinParts } from '../../ui';
 import { GoodsRow, QuantityLine } from '../orders/quantity-line';
 import { useGoodsWords } from '../orders/use-goods-words';
 
@@ -31,16 +31,17 @@ export function ReturnLine({
   const { t } = useTranslation();
   const words = useGoodsWords();
   const name = words.name(product);
-  const rate = line.free
-    ? t('returns.freeGoods')
-    : words.rate(line.priceMinor, line.pack ? words.pack(line.pack) : product?.unit);
+  const rate = line.free ? t('returns.freeGoods') : words.chargedRate(line, product);
   const spareMilli = returnableMilli - taken.saleable - taken.damaged;
   const lineName = [name, line.free ? rate : line.pack?.name].filter(Boolean).join(', ');
   return (
     <GoodsRow testID="product" highlighted={spareMilli < returnableMilli}>
       <Text bold>{name}</Text>
       <Text size="caption" color="inkSoft">
-        {`${t('returns.left', { quantity: words.quantity(returnableMilli, product?.unit) })} · ${rate}`}
+        {joinParts(
+          t('returns.left', { quantity: words.quantity(returnableMilli, product?.unit) }),
+          rate,
+        )}
       </Text>
       {CONDITIONS.map((condition) => (
         <QuantityLine

@@ -18,8 +18,8 @@ import { ProductRow } from '../cart/product-row';
 import type { Cart } from '../cart/use-cart';
 import { TotalBar } from '../orders/total-bar';
 import { NoCamera } from './no-camera';
-import { createScanGate } from './scan-gate';
 import { useBarcodeReader } from './use-barcode-reader';
+import { useScanGate } from './use-scan-gate';
 
 interface ScannerProps {
   cart: Cart;
@@ -34,12 +34,12 @@ export default function Scanner({ cart, onDone, onSearch }: ScannerProps): React
   const access = useCameraAccess();
   const [failed, setFailed] = useState(false);
   const [torch, setTorch] = useState(false);
-  const [passes] = useState(createScanGate);
+  const passes = useScanGate();
   const [last, setLast] = useState<BarcodeMatch | 'unknown' | null>(null);
   const { read, choice } = useBarcodeReader(cart, setLast);
 
   async function scan(code: string): Promise<void> {
-    if (!passes(code, performance.now()) || choice || (await read(code))) return;
+    if (!passes(code) || choice || (await read(code))) return;
     buzz('warning');
     setLast('unknown');
   }
@@ -94,7 +94,7 @@ export default function Scanner({ cart, onDone, onSearch }: ScannerProps): React
             {last ? (
               <Notice tone="owes" message={t('scanner.unknown')} />
             ) : (
-              <Notice tone="plain" icon="scan" message={t('scanner.aim')} />
+              <Notice dense tone="plain" icon="scan" message={t('scanner.aim')} />
             )}
           </Stack>
         )}

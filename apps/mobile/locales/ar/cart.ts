@@ -14,7 +14,6 @@ export default {
   usual: 'يشتري عادةً',
   catalog: 'كل الأصناف',
   repeat: 'تكرار آخر طلب',
-  lastOrder: '{{items}} في {{day}}، بأسعار اليوم',
   leftOut: 'لم تعد تُباع فاستُبعدت: {{names}}',
   pricesAsOf: 'الأسعار كما في {{time}}',
   addProducts: 'إضافة أصناف',

@@ -18,8 +18,7 @@ export default {
     message: 'سُلّم أو رُفض أو أُلغي.',
   },
   hint: 'أنقص ما لا يستلمه المتجر.',
-  ordered: 'المطلوب {{quantity}} بسعر {{price}}',
-  short: 'ناقص {{quantity}}',
+  short: 'ناقص {{quantity}} من {{ordered}}',
   all: 'تسليم الكل',
   part: 'تسليم جزئي',
   refuse: {

@@ -33,7 +33,7 @@ export default {
   },
   bill: {
     subtotal: 'المجموع الفرعي',
-    discount: 'الخصومات المحتسبة',
+    discount: 'التوفير من العروض',
     tax: 'الضريبة',
     furtherTax: 'ضريبة إضافية',
     total: 'الإجمالي',

@@ -11,7 +11,6 @@ export default {
   usual: 'Usually buys',
   catalog: 'All products',
   repeat: 'Repeat last order',
-  lastOrder: '{{items}} on {{day}}, at today’s prices',
   leftOut: 'No longer sold, so left out: {{names}}',
   pricesAsOf: 'Prices as of {{time}}',
   addProducts: 'Add products',

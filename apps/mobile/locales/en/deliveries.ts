@@ -11,8 +11,7 @@ export default {
     message: 'It has been delivered, refused or cancelled.',
   },
   hint: 'Lower whatever the shop does not take.',
-  ordered: 'Ordered {{quantity}} at {{price}}',
-  short: '{{quantity}} short',
+  short: '{{quantity}} short of {{ordered}}',
   all: 'Deliver all',
   part: 'Deliver part',
   refuse: {

@@ -26,7 +26,7 @@ export default {
   },
   bill: {
     subtotal: 'Subtotal',
-    discount: 'Discounts included',
+    discount: 'Saved with schemes',
     tax: 'Tax',
     furtherTax: 'Further tax',
     total: 'Total',

@@ -6,7 +6,7 @@ export default {
     message:
       'Goods come back against an invoice, and this phone has none with goods left for this shop.',
   },
-  left: 'Up to {{quantity}} can come back',
+  left: 'Up to {{quantity}}',
   freeGoods: 'Given free',
   saleable: 'Saleable',
   damaged: 'Damaged',

@@ -14,7 +14,6 @@ export default {
   usual: 'عام خریداری',
   catalog: 'تمام اشیا',
   repeat: 'پچھلا آرڈر دہرائیں',
-  lastOrder: '{{day}} کے {{items}}، آج کے ریٹ پر',
   leftOut: 'اب دستیاب نہیں، اس لیے شامل نہیں: {{names}}',
   pricesAsOf: 'ریٹ بمطابق {{time}}',
   addProducts: 'اشیا شامل کریں',

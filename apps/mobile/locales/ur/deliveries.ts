@@ -14,8 +14,7 @@ export default {
     message: 'یہ ڈیلیور، واپس یا منسوخ ہو چکا ہے۔',
   },
   hint: 'جو دکاندار نہ لے اس کی مقدار کم کریں۔',
-  ordered: 'آرڈر {{quantity}}، ریٹ {{price}}',
-  short: '{{quantity}} کم',
+  short: '{{ordered}} میں سے {{quantity}} کم',
   all: 'سب ڈیلیور کریں',
   part: 'جزوی ڈیلیوری',
   refuse: {

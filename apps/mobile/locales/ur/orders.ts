@@ -29,7 +29,7 @@ export default {
   },
   bill: {
     subtotal: 'ٹیکس سے پہلے',
-    discount: 'شامل رعایت',
+    discount: 'اسکیم سے بچت',
     tax: 'ٹیکس',
     furtherTax: 'اضافی ٹیکس',
     total: 'کل رقم',
@@ -39,6 +39,6 @@ export default {
   },
   packOf: '{{name}} ({{factor}} عدد)',
   unknownProduct: 'یہ چیز فہرست میں نہیں',
-  rate: '{{price}} فی {{unit}}',
+  rate: '{{price}} / {{unit}}',
   percent: '{{percent}}%',
 } satisfies Urdu<typeof en>;

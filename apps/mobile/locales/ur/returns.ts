@@ -8,7 +8,7 @@ export default {
     title: 'واپسی کے لیے کچھ نہیں',
     message: 'مال بل کے حساب سے واپس ہوتا ہے، اور اس فون میں اس دکان کا ایسا کوئی بل نہیں۔',
   },
-  left: '{{quantity}} تک واپس ہو سکتے ہیں',
+  left: '{{quantity}} تک',
   freeGoods: 'مفت دیا گیا',
   saleable: 'قابلِ فروخت',
   damaged: 'خراب',

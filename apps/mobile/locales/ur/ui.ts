@@ -28,7 +28,7 @@ export default {
     keep: 'لکھنا جاری رکھیں',
   },
   work: { pending: 'بھیجنا باقی', held: 'دفتر کے پاس', failed: 'نہیں گیا', rejected: 'مسترد' },
-  balance: { owes: 'واجب الادا', inCredit: 'پیشگی جمع', settled: 'کوئی بقایا نہیں' },
+  balance: { owes: 'بقایا', inCredit: 'پیشگی جمع', settled: 'کوئی بقایا نہیں' },
   stepper: {
     more: 'ایک اور: {{name}}',
     fewer: 'ایک کم: {{name}}',
