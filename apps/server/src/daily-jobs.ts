@@ -1,5 +1,6 @@
 import { listCompanyIds, maintain } from '@fob/office';
 import type { FastifyBaseLogger } from 'fastify';
+import { backUpDaily } from './backup/daily';
 import type { Services } from './http/api';
 import { sweepSignIn } from './sign-in/sweep';
 import { signInDb } from './sign-in/tables';
@@ -20,6 +21,7 @@ const maintainBooks: DailyJob = async ({ office }, stopping) => {
 export const DAILY_JOBS: Record<string, DailyJob> = {
   books: maintainBooks,
   signIn: ({ office }) => sweepSignIn(signInDb(office)),
+  backup: ({ office, settings }, stopping) => backUpDaily(settings, office.now(), stopping),
 };
 
 const DAY_MS = 24 * 3_600_000;

@@ -1,4 +1,6 @@
 import { Command } from 'commander';
+import { addBackupCommands } from '../backup/commands';
+import { addTransferCommands } from '../transfer/commands';
 import { addCompanyCommands } from './company';
 import { addDemoCommand } from './demo';
 import { addServeCommand } from './serve';
@@ -15,5 +17,7 @@ export function createProgram(): Command {
   addServeCommand(program);
   addCompanyCommands(program);
   addAccessCommands(program);
+  addTransferCommands(program);
+  addBackupCommands(program);
   return program;
 }
