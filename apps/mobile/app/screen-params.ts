@@ -1,4 +1,4 @@
-import type { Id } from '@fob/domain';
+import type { Day, Id } from '@fob/domain';
 import type { PhoneContact } from '../platform/contacts';
 
 /** The tabs, which take no parameters. */
@@ -28,6 +28,8 @@ export type ScreenParams = {
   Adjustment: { customerId: Id };
   Ledger: { customerId: Id; share?: true };
   Document: { kind: 'invoice' | 'order' | 'receipt'; id: Id; customerId: Id };
+  Expenses: undefined;
+  CloseDay: { day: Day };
 
   Queue: undefined;
 };

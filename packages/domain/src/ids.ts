@@ -37,3 +37,8 @@ export function entryIdOf(invoice: { id: Id; kind: string; ofInvoiceId: Id | nul
 export function documentNumber(prefix: string, series: NumberSeries, sequence: number): string {
   return `${prefix}-${series}${String(sequence).padStart(6, '0')}`;
 }
+
+/** The invoice or credit note that posted a ledger entry, if one did. */
+export function documentIdOf(entry: { id: Id }): Id | undefined {
+  return entry.id.endsWith(':e') ? entry.id.slice(0, -2) : undefined;
+}

@@ -111,12 +111,12 @@ export class SampleHistory {
     const share = ((this.owed.get(customerId) ?? 0) * this.dice.between(70, 100)) / 100;
     const amountMinor = Math.floor(share / 50_000) * 50_000;
     if (amountMinor <= 0) return 0;
-    const method = priceGroupId === 'retail' ? 'cash' : this.dice.pick(['bank', 'cheque']);
+    const method = priceGroupId === 'retail' ? 'cash' : this.dice.pick(['bank', 'cheque'] as const);
     const dueDay = addDays(this.clock.day, 7);
     const number = String(this.dice.between(10_000_000, 99_999_999));
     const details = method === 'cheque' ? { cheque: { number, bank: 'Ravi Bank', dueDay } } : {};
-    const receipt = { customerId, number: this.nextNumber('R'), amountMinor, method, ...details };
-    const chequeId = this.send(userId, 'payment.receive', receipt);
+    const receipt = { customerId, number: this.nextNumber('R'), amountMinor, ...details };
+    const chequeId = this.send(userId, 'payment.receive', { ...receipt, method });
     if (method === 'cheque' && dueDay < this.today) {
       this.send('admin', 'cheque.settle', { chequeId, state: 'cleared' });
     }

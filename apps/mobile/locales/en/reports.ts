@@ -1,0 +1,18 @@
+export default {
+  title: 'Reports',
+  company: 'The whole company',
+  sales: 'Sales',
+  booked: 'Booked',
+  returns: 'Returns',
+  collections: 'Collections',
+  expenses: 'Expenses',
+  salesByDay: 'Sales by day',
+  salesByMonth: 'Sales by month',
+  byMethod: 'Collections by method',
+  byCategory: 'Expenses by category',
+  topCustomers: 'Top customers',
+  topProducts: 'Top products',
+  routes: 'Route status',
+  visited: '{{visited}} of {{total}} visited',
+  bookedValue: 'Booked {{amount}}',
+} as const;
