@@ -29,17 +29,23 @@ function pay(items: OpenItem[], credit: Minor, invoiceId: Id | null): OpenItem[]
   return items.filter((item) => item.openMinor > 0);
 }
 
+/** The void of a partly returned invoice reverses only the rest of it, so those two both stay. */
+function withoutCancelled(entries: readonly LedgerEntry[]): LedgerEntry[] {
+  const amounts = new Map(entries.map(({ id, amountMinor }) => [id, amountMinor]));
+  const cancelled = new Set(
+    entries.flatMap(({ id, reverses, amountMinor }) =>
+      reverses !== null && amounts.get(reverses) === -amountMinor ? [id, reverses] : [],
+    ),
+  );
+  return entries.filter(({ id }) => !cancelled.has(id));
+}
+
 /**
  * Posts entries to an account. A credit settles the invoice that it names, then the oldest debits.
  * An entry and its reversal cancel out first, so a bounced cheque leaves old invoices old.
  */
 export function settle(start: Account, entries: readonly LedgerEntry[]): Account {
-  const ids = new Set(entries.map((entry) => entry.id));
-  const reversed = new Set(entries.map((entry) => entry.reverses));
-  const standing = entries.filter(
-    ({ id, reverses }) => !reversed.has(id) && !(reverses !== null && ids.has(reverses)),
-  );
-
+  const standing = withoutCancelled(entries);
   let { balanceMinor } = start;
   let openItems = start.openItems.map((item) => ({ ...item }));
   for (const { id, invoiceId, number, day, dueDay, amountMinor } of inLedgerOrder(standing)) {
