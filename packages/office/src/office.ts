@@ -1,7 +1,9 @@
 import type { EpochMs, Id, Role } from '@fob/domain';
 import { checkCommand, type CommandCheck } from '@fob/protocol';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { RecordCache } from './books/record-cache';
 import type { Db, Engine } from './engine';
+import { ContactThrottle } from './feed/phones';
 import { firstSchema } from './schema/first-schema';
 import { migrate } from './schema/migrate';
 
@@ -36,6 +38,8 @@ export class Office {
   readonly engine: Engine;
   readonly db: Db;
   readonly pageChars: number;
+  readonly cache = new RecordCache();
+  readonly contacts = new ContactThrottle();
   readonly checkCommand: CommandCheck;
   private readonly background = new Set<Promise<void>>();
   private readonly lastInLine = new Map<string, Promise<unknown>>();

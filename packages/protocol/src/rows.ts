@@ -25,15 +25,23 @@ export const COLUMNS = Object.fromEntries(
   TABLE_NAMES.map((table) => [table, Object.entries(TABLES[table].columns).map(toColumn)]),
 ) as Record<TableName, Column[]>;
 
-function toCell({ type }: Column, value: unknown): Cell {
+type Stringify = (value: unknown) => string;
+
+function toCell({ type }: Column, value: unknown, stringify: Stringify = JSON.stringify): Cell {
   if (value === null) return null;
-  if (type === 'json') return JSON.stringify(value);
+  if (type === 'json') return stringify(value);
   return type === 'bool' ? Number(value) : (value as Cell);
 }
 
 /** A record as an array of cells, in the order of its table's columns. */
-export function toCells<T extends TableName>(table: T, record: Records[T]): Cell[] {
-  return COLUMNS[table].map((column) => toCell(column, Reflect.get(record, column.name)));
+export function toCells<T extends TableName>(
+  table: T,
+  record: Records[T],
+  stringify?: Stringify,
+): Cell[] {
+  return COLUMNS[table].map((column) =>
+    toCell(column, Reflect.get(record, column.name), stringify),
+  );
 }
 
 /** The given fields, as the `SET` clause of an update takes them. */
@@ -49,14 +57,23 @@ export function toStored<T extends TableName>(
   return stored as Partial<Stored<T>>;
 }
 
+function fromCell({ type }: Column, cell: Cell | undefined): unknown {
+  if (cell === null) return null;
+  if (type === 'json') return JSON.parse(cell as string);
+  return type === 'bool' ? cell === 1 : cell;
+}
+
 /** The record in a query's row. Columns that are not the record's are left behind. */
 export function fromStored<T extends TableName>(table: T, stored: Stored<T>): Records[T] {
   const record: Record<string, unknown> = {};
-  for (const { name, type } of COLUMNS[table]) {
-    const cell = (stored as Record<string, Cell>)[name];
-    if (cell === null) record[name] = null;
-    else if (type === 'json') record[name] = JSON.parse(cell as string);
-    else record[name] = type === 'bool' ? cell === 1 : cell;
+  for (const column of COLUMNS[table]) {
+    record[column.name] = fromCell(column, (stored as Record<string, Cell>)[column.name]);
   }
+  return record as unknown as Records[T];
+}
+
+export function fromCells<T extends TableName>(table: T, cells: Cell[]): Records[T] {
+  const record: Record<string, unknown> = {};
+  COLUMNS[table].forEach((column, index) => (record[column.name] = fromCell(column, cells[index])));
   return record as unknown as Records[T];
 }

@@ -12,16 +12,16 @@ type Booking = CommandOf<'order.book'>;
 function documentOf(command: Booking, context: Context): Omit<Order, 'state' | 'stateReason'> {
   const { customerId, number, terms, note = '' } = command.payload;
   const record = shopRecord(command, context, customerId);
-  return { ...record, ...billFor(command.payload), number, terms, note };
+  return { number, terms, note, ...record, ...billFor(command.payload) };
 }
 
 function invoiceOf(command: Booking, context: Context): Invoice {
   return {
-    ...documentOf(command, context),
     kind: 'invoice',
     orderId: command.id,
     ofInvoiceId: null,
     dueDay: command.payload.dueDay ?? null,
+    ...documentOf(command, context),
   };
 }
 
@@ -45,7 +45,7 @@ export const bookOrder: Rule<'order.book'> = {
   effects(command, facts, context) {
     const { customerId, deliverLater, place } = command.payload;
     const state = deliverLater ? 'open' : 'billed';
-    const row: Order = { ...documentOf(command, context), state, stateReason: '' };
+    const row: Order = { state, stateReason: '', ...documentOf(command, context) };
     return [
       { op: 'put', table: 'orders', row },
       ...(deliverLater ? [] : invoiceEffects(invoiceOf(command, context), facts, context)),

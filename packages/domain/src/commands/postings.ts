@@ -70,7 +70,7 @@ export function entryFor(invoice: Invoice): LedgerEntry {
 /** Work at a shop is a visit to it, unless the office does it from a desk. */
 export function visitEffects(record: ShopRecord, context: Context, place?: Place): Effect[] {
   if (context.actor.role === 'admin') return [];
-  const row = { ...record, status: 'visited' as const, reason: '', place: place ?? null };
+  const row = { status: 'visited' as const, reason: '', place: place ?? null, ...record };
   return [{ op: 'put', table: 'visits', row }];
 }
 

@@ -8,11 +8,12 @@ import {
   type TableName,
   WHOLE_TABLE,
 } from '@fob/domain';
-import { fromStored, type Stored } from '@fob/protocol';
+import { fromCells } from '@fob/protocol';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { among, type Db, type Engine } from '../engine';
 import { type Office, readSnapshot } from '../office';
 import { UnknownCompanyError } from './head';
+import { columnNames, selectCells } from './select-cells';
 
 /** One company's books, within one transaction. */
 export interface Books {
@@ -30,13 +31,12 @@ export function readBooks<T>(
 }
 
 export async function selectRecords<T extends TableName>(
-  { db, companyId }: Books,
+  books: Books,
   table: T,
   where: RawBuilder<SqlBool> = sql`true`,
 ): Promise<Records[T][]> {
-  const { rows } = await sql<Stored<T>>`
-    select * from ${sql.id(table)} where "companyId" = ${companyId} and ${where}`.execute(db);
-  return rows.map((row) => fromStored(table, row));
+  const { rows } = await selectCells(books, table, columnNames(table), where);
+  return rows.map((cells) => fromCells(table, cells));
 }
 
 export async function companyOf(books: Books): Promise<Company> {
@@ -45,7 +45,7 @@ export async function companyOf(books: Books): Promise<Company> {
   return company;
 }
 
-function answer(books: Books, { table, field, values }: Need): Promise<{ id: Id }[]> {
+export function answerNeed(books: Books, { table, field, values }: Need): Promise<{ id: Id }[]> {
   if (field === WHOLE_TABLE) return selectRecords(books, table);
   const column = CASELESS_FIELDS.has(field) ? sql`lower(${sql.id(field)})` : sql.id(field);
   const matches = among(books.engine, column, values);
@@ -58,7 +58,7 @@ function answer(books: Books, { table, field, values }: Need): Promise<{ id: Id 
 }
 
 export function factsOf(books: Books): Facts {
-  return new Facts((need) => answer(books, need));
+  return new Facts((need) => answerNeed(books, need));
 }
 
 /** Runs a pure reader from `domain` on one snapshot. */

@@ -1,9 +1,17 @@
-import type { Effect, EpochMs, Facts, Id, LedgerEntry, Records, TableName } from '@fob/domain';
+import {
+  type Effect,
+  type EpochMs,
+  Facts,
+  type Id,
+  type LedgerEntry,
+  type Records,
+  type TableName,
+} from '@fob/domain';
 import type { Db, Engine } from '../engine';
 import { restateBroughtForward } from '../history/brought-forward';
 import type { Office } from '../office';
 import type { VerdictRow } from '../schema/tables';
-import { type Books, factsOf } from './books';
+import { answerNeed, type Books } from './books';
 import { type Head, saveHead } from './head';
 import { RecordWriter } from './record-writer';
 import { upsert } from './upsert';
@@ -61,7 +69,7 @@ export class CompanyWrite implements Books {
     this.now = office.now();
     this.quietVersion = head.version + 1;
     this.version = head.version + 2;
-    this.facts = factsOf(this);
+    this.facts = this.freshFacts();
     this.writer = new RecordWriter(this, head, this.version, this.now);
     this.quietWriter = new RecordWriter(this, head, this.quietVersion, this.now);
     this.headAtStart = JSON.stringify(head);
@@ -86,7 +94,7 @@ export class CompanyWrite implements Books {
     await this.writer.put(table, records);
     this.touched.add(table);
     for (const { id } of records) this.touched.add(id);
-    this.facts = factsOf(this);
+    this.facts = this.freshFacts();
     if (table === 'ledger') await this.restate(records as LedgerEntry[]);
   }
 
@@ -99,7 +107,7 @@ export class CompanyWrite implements Books {
     await this.restate(entries as LedgerEntry[]);
     await upsert(this.engine, this.db, 'verdicts', [...this.verdicts.values()]);
     this.verdicts.clear();
-    this.facts = factsOf(this);
+    this.facts = this.freshFacts();
   }
 
   /** `quiet` when the verdict goes straight to the phone whose download follows. */
@@ -142,6 +150,12 @@ export class CompanyWrite implements Books {
     const token = this.office.newToken();
     await saveHead(engine, db, { ...this.head, version, token });
     await upsert(engine, db, 'versions', [{ companyId, version, token, at: this.now }]);
+  }
+
+  private freshFacts(): Facts {
+    return new Facts((need) =>
+      this.office.cache.answer(this.head, need, (missing) => answerNeed(this, missing)),
+    );
   }
 
   private async writeChanges(table: TableName, byId: Map<Id, Change>): Promise<void> {

@@ -11,6 +11,8 @@ import { upsert, upsertCells } from './upsert';
 
 /** Writes records under one version, along with what the feed and the directory keep about them. */
 export class RecordWriter {
+  private readonly texts = new WeakMap<object, string>();
+
   constructor(
     private readonly books: Books,
     private readonly head: Head,
@@ -25,7 +27,7 @@ export class RecordWriter {
     if (table === 'users') await this.claimEmails(records as User[]);
     const stamp = [companyId, this.version, this.now];
     const rows = records.map((record) => {
-      const cells = [...stamp, ...toCells(table, record)];
+      const cells = [...stamp, ...toCells(table, record, this.stringify)];
       if (isSearched(table)) cells.push(searchTextOf(record as Records[typeof table]));
       return cells;
     });
@@ -48,6 +50,14 @@ export class RecordWriter {
     if (table === 'users') for (const id of ids) await releaseEmails(this.books, id);
     this.head.changes[`${table} removed`] = this.version;
   }
+
+  /** An order and its invoice share their lines, which are most of what booking writes. */
+  private readonly stringify = (value: unknown): string => {
+    if (!Array.isArray(value) || value.length === 0) return JSON.stringify(value);
+    let text = this.texts.get(value);
+    if (text === undefined) this.texts.set(value, (text = JSON.stringify(value)));
+    return text;
+  };
 
   /** A shop's history changes phones with it, although none of those rows is written. */
   private async noteMoves(shops: Customer[]): Promise<void> {

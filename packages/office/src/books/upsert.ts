@@ -15,7 +15,11 @@ function rowSource(engine: Engine, table: keyof Tables, rowCount: number): strin
     const row = `(${types.map(() => '?').join()})`;
     return `values ${Array.from({ length: rowCount }, () => row).join()}`;
   }
-  const arrays = types.map((type, index) => `$${index + 1}::${sqlType(engine, type)}[]`);
+  const arrays = types.map((type, index) =>
+    type.startsWith('json')
+      ? `string_to_array($${index + 1}, chr(10), '')`
+      : `$${index + 1}::${sqlType(engine, type)}[]`,
+  );
   return `select * from unnest(${arrays.join()})`;
 }
 
@@ -48,9 +52,11 @@ async function upsertOnSqlite(db: Db, table: keyof Tables, rows: Cell[][]): Prom
 async function upsertOnPostgres(db: Db, table: keyof Tables, rows: Cell[][]): Promise<void> {
   for (let start = 0; start < rows.length; start += POSTGRES_ROWS_PER_STATEMENT) {
     const part = rows.slice(start, start + POSTGRES_ROWS_PER_STATEMENT);
-    const arrays = Object.keys(LAYOUTS[table].columns).map((_, column) =>
-      part.map((row) => row[column] ?? null),
-    );
+    const arrays = Object.values(LAYOUTS[table].columns).map((type, column) => {
+      const cells = part.map((row) => row[column] ?? null);
+      // Compact JSON has no line break. As an array it would need each of its quotes escaped.
+      return type.startsWith('json') ? cells.join('\n') : cells;
+    });
     await run(db, upsertSql('postgres', table, 0), arrays);
   }
 }

@@ -1,7 +1,7 @@
 import type { Id } from '@fob/domain';
-import type { Cell } from '@fob/protocol';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Books } from '../books/books';
+import { type Cells, columnList, selectCells } from '../books/select-cells';
 import { among } from '../engine';
 import type { Tables } from '../schema/tables';
 import type { Key } from './cursor';
@@ -21,35 +21,9 @@ export interface Selection {
   limit: number;
 }
 
-export interface Chunk {
-  rows: Cell[][];
-  /** The length of the rows as JSON. */
-  chars: number;
+export interface Chunk extends Cells {
   /** Where the next chunk starts, if there may be one. */
   next?: Key;
-}
-
-function list(columns: string[]): RawBuilder<unknown> {
-  return sql.raw(columns.map((name) => `"${name}"`).join());
-}
-
-/** The database builds one JSON text, which costs far less than an object for each row. */
-export async function selectCells(
-  { engine, db, companyId }: Books,
-  from: keyof Tables,
-  columns: string[],
-  rest: RawBuilder<unknown>,
-): Promise<Chunk> {
-  const json =
-    engine === 'sqlite'
-      ? sql`json_group_array(json_array(${list(columns)}))`
-      : sql`json_agg(json_build_array(${list(columns)}))::text`;
-  const { rows } = await sql<{ json: string | null }>`select ${json} as "json" from (
-    select ${list([...new Set(columns)])} from ${sql.id(from)}
-    where "companyId" = ${companyId} and ${rest}
-  ) as "chunk"`.execute(db);
-  const text = rows[0]?.json ?? '[]';
-  return { rows: JSON.parse(text) as Cell[][], chars: text.length };
 }
 
 /** A cursor's key comes from outside. One that does not fit starts its step again. */
@@ -62,10 +36,10 @@ function fits(key: string[], after: Key): boolean {
 
 export async function readChunk(books: Books, selection: Selection, after: Key): Promise<Chunk> {
   const { from, columns, where, key, start = sql`true`, limit } = selection;
-  const bound = fits(key, after) ? sql`(${list(key)}) > (${sql.join(after)})` : start;
+  const bound = fits(key, after) ? sql`(${columnList(key)}) > (${sql.join(after)})` : start;
   const read = [...columns, ...key.filter((column) => !columns.includes(column))];
-  const rest = sql`${bound} and ${where} order by ${list(key)} limit ${sql.lit(limit)}`;
-  const chunk = await selectCells(books, from, read, rest);
+  const rest = sql`${bound} and ${where} order by ${columnList(key)} limit ${sql.lit(limit)}`;
+  const chunk: Chunk = await selectCells(books, from, read, rest);
   const last = chunk.rows[limit - 1];
   if (last) chunk.next = key.map((column) => last[read.indexOf(column)] as Key[number]);
   if (read.length > columns.length) for (const row of chunk.rows) row.length = columns.length;

@@ -2,12 +2,13 @@ import type { Id, OpenItem, TableName, Verdict } from '@fob/domain';
 import type { Cell, Reload, TableChanges } from '@fob/protocol';
 import type { Books } from '../books/books';
 import { changedSince, type Head, readHead } from '../books/head';
+import { columnNames, selectCells } from '../books/select-cells';
 import { among } from '../engine';
 import type { Actor } from '../office';
-import { type Chunk, selectCells } from './chunks';
+import type { Chunk } from './chunks';
 import type { Cursor, Key, Position } from './cursor';
 import { reloadBetween, routeIdsOf, scopeOf } from './scope';
-import { columnNames, type Step, stepsOf } from './steps';
+import { type Step, stepsOf } from './steps';
 import { Viewer } from './viewer';
 
 export interface Page {

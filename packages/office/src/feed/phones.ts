@@ -16,8 +16,6 @@ export interface Contact {
   prefix?: string;
 }
 
-const lastNotes = new WeakMap<Office, Map<Id, { at: EpochMs; backlog: number }>>();
-
 /** Random, so that a server restored from a backup does not give out the lost ones again. */
 export async function issuePrefix(office: Office, actor: Actor): Promise<string> {
   for (let length = PREFIX_LENGTH; ; length += 1) {
@@ -34,17 +32,19 @@ export async function issuePrefix(office: Office, actor: Actor): Promise<string>
   }
 }
 
-/** Whether the contact tells the office something new. If so, it counts as noted. */
-export function isWorthNoting(office: Office, { phoneId, backlog, prefix }: Contact): boolean {
-  const notes = lastNotes.get(office) ?? new Map<Id, { at: EpochMs; backlog: number }>();
-  lastNotes.set(office, notes);
-  const last = notes.get(phoneId);
-  const at = office.now();
-  const recent = last && Math.abs(at - last.at) < CONTACT_NOTE_INTERVAL_MS;
-  if (recent && last.backlog === backlog && !prefix) return false;
-  if (notes.size >= REMEMBERED_CONTACTS) notes.clear();
-  notes.set(phoneId, { at, backlog });
-  return true;
+/** Keeps a phone that polls every minute from causing a write every minute. */
+export class ContactThrottle {
+  private readonly notes = new Map<Id, { at: EpochMs; backlog: number }>();
+
+  /** Whether the contact tells the office something new. If so, it counts as noted. */
+  admits({ phoneId, backlog, prefix }: Contact, at: EpochMs): boolean {
+    const last = this.notes.get(phoneId);
+    const recent = last && Math.abs(at - last.at) < CONTACT_NOTE_INTERVAL_MS;
+    if (recent && last.backlog === backlog && !prefix) return false;
+    if (this.notes.size >= REMEMBERED_CONTACTS) this.notes.clear();
+    this.notes.set(phoneId, { at, backlog });
+    return true;
+  }
 }
 
 export async function noteContact(db: Db, contact: Contact, at: EpochMs): Promise<void> {

@@ -1,7 +1,8 @@
 import type { Day, Id, TableName } from '@fob/domain';
-import { type Audience, COLUMNS, TABLE_NAMES, TABLES } from '@fob/protocol';
+import { type Audience, TABLE_NAMES, TABLES } from '@fob/protocol';
 import { sql } from 'kysely';
 import type { Topic } from '../books/head';
+import { columnNames } from '../books/select-cells';
 import { type Chunk, type Condition, readChunk, readShopChunk, type Selection } from './chunks';
 import type { Key, Pass } from './cursor';
 import type { Viewer } from './viewer';
@@ -20,7 +21,8 @@ function tablesFor(audience: Audience): TableName[] {
 }
 
 const COMPANY_TABLES = tablesFor('company');
-const ADMIN_TABLES: TableName[] = ['users', 'routes', 'customers', ...tablesFor('admin')];
+/** An admin's phone holds these whole, for the names in its reports. */
+const NAME_TABLES: TableName[] = ['users', 'routes', 'customers'];
 const REGISTER_TABLES = tablesFor('user').filter((table) => table !== 'users');
 /** These have one row for each shop, under the shop's id. */
 const SHOP_TABLES: TableName[] = ['customers', 'broughtForward'];
@@ -41,10 +43,6 @@ const LARGE_ROWS_PER_CHUNK: Partial<Record<TableName, number>> = {
   broughtForward: 100,
   dayTotals: 5,
 };
-
-export function columnNames(table: TableName): string[] {
-  return COLUMNS[table].map(({ name }) => name);
-}
 
 function rowsOf(table: TableName): Pick<Selection, 'from' | 'columns' | 'limit'> {
   const limit = LARGE_ROWS_PER_CHUNK[table] ?? ROWS_PER_CHUNK;
@@ -76,12 +74,13 @@ class Planner {
   }
 
   forAdmin(): Step[] {
-    const tables = [...COMPANY_TABLES, ...ADMIN_TABLES];
+    const tables = [...COMPANY_TABLES, ...NAME_TABLES];
     const whole = this.pass.reload === 'all';
     return [
       this.verdicts(),
       ...this.removals(tables),
       ...tables.map((table) => this.changed(table, whole)),
+      this.changed('dayTotals', whole, async () => sql`"id" >= ${await this.viewer.historyFrom()}`),
     ];
   }
 

@@ -139,7 +139,8 @@ describeEachDatabase('sync', (open) => {
     await fx.save('users', 'booker', { role: 'admin' });
     phone.actor = { ...fx.booker, role: 'admin' };
     await phone.sync();
-    await fx.send(fx.otherBooker, await fx.order('noor', { salt: 1 }));
+    const old = { ...(await fx.order('noor', { salt: 1 })), day: '2025-01-01' };
+    await fx.send(fx.otherBooker, old, await fx.order('noor', { salt: 1 }));
     await phone.sync();
 
     expect(phone.ids('orders')).toEqual([]);

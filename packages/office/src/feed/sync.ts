@@ -10,7 +10,7 @@ import type { Actor, Office } from '../office';
 import { writeCompany } from '../write-company';
 import { type Cursor, formatCursor, parseCursor } from './cursor';
 import { readPage } from './page';
-import { type Contact, issuePrefix, isWorthNoting, noteContact } from './phones';
+import { type Contact, issuePrefix, noteContact } from './phones';
 
 const TOKEN_OF = statementFor(
   'select "token" from "versions" where "companyId" = ? and "version" = ?',
@@ -35,7 +35,7 @@ async function upload(
   { commands, priors = {} }: SyncRequest,
   contact: Contact | undefined,
 ): Promise<Upload> {
-  const note = contact && isWorthNoting(office, contact) ? contact : undefined;
+  const note = contact && office.contacts.admits(contact, office.now()) ? contact : undefined;
   if (commands.length === 0) {
     // Waiting would make an idle sync as slow as whatever is writing.
     if (note) office.inBackground(noteContact(office.db, note, office.now()));

@@ -5,7 +5,10 @@ const CACHED_STATEMENTS = 500;
 const SNAPSHOT_HANDLES = 8;
 const LOCK_RETRY_MS = 10;
 const LOCK_TIMEOUT_MS = 120_000;
+const TIME_SLICE_MS = 25;
 const WRITER_CACHE_KIB = 32 * 1024;
+/** 32 MB. At SQLite's 4 MB nearly every batch of orders would be written to disk twice. */
+const CHECKPOINT_PAGES = 8000;
 const WAL_LIMIT_BYTES = 64 * 1024 * 1024;
 
 /** One connection, with its prepared statements. */
@@ -61,11 +64,24 @@ export class HandlePool {
   }
 }
 
+/** Queries here finish at once, so a long run of them would otherwise keep every request waiting. */
+export class TimeSlice {
+  private startedAt?: number;
+
+  isOver(): boolean {
+    if (this.startedAt !== undefined) return performance.now() - this.startedAt > TIME_SLICE_MS;
+    this.startedAt = performance.now();
+    setImmediate(() => (this.startedAt = undefined));
+    return false;
+  }
+}
+
 export interface Handles {
   writer: HandlePool;
   snapshots: HandlePool;
   /** Serves selects outside a transaction. They finish at once, so it is never lent. */
   reader?: Handle;
+  timeSlice?: TimeSlice;
   close(): void;
 }
 
@@ -79,6 +95,7 @@ export function handlesOnFile(path: string): Handles {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma(`cache_size = -${WRITER_CACHE_KIB}`);
+  database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   database.pragma(`journal_size_limit = ${WAL_LIMIT_BYTES}`);
   // SQLite's own waiting would stop the event loop. See `whenUnlocked`.
   database.pragma('busy_timeout = 0');
@@ -89,6 +106,7 @@ export function handlesOnFile(path: string): Handles {
     writer: new HandlePool(() => new Handle(database), 1),
     snapshots,
     reader,
+    timeSlice: new TimeSlice(),
     close(): void {
       snapshots.close();
       reader.database.close();

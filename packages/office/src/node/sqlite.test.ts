@@ -30,6 +30,17 @@ it('opens, reads and runs timers while a write waits for another process’s loc
   expect(await booking).toEqual([{ status: 'accepted' }]);
 });
 
+it('lets a timer run in the middle of an endless run of queries', async () => {
+  const fx = await createFixture(await file.open());
+  let fired = false;
+  setTimeout(() => (fired = true));
+
+  const giveUpAt = Date.now() + 10_000;
+  while (!fired && Date.now() < giveUpAt) await fx.rows('products');
+
+  expect(fired).toBe(true);
+});
+
 it('keeps nothing of a batch that fills the disk, and takes it when there is room', async () => {
   const database = new Database(':memory:');
   const fx = await createFixture(await officeOn(openSqlite(database)));

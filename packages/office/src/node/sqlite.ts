@@ -30,6 +30,7 @@ class Session implements DatabaseConnection {
   constructor(private readonly handles: Handles) {}
 
   async executeQuery<R>(query: CompiledQuery): Promise<QueryResult<R>> {
+    if (this.handles.timeSlice?.isOver()) await new Promise(setImmediate);
     if (this.transaction) {
       const { handle } = this.transaction;
       // A full disk ends the transaction by itself. What follows must not be committed alone.

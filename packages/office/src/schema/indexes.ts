@@ -39,8 +39,8 @@ export const INDEXES: Index[] = [
   by('stockMoves', 'productId', 'day'),
 
   // Unfinished business of any age.
-  { ...by('orders', 'customerId'), name: 'open', where: `"state" = 'open'` },
-  { ...by('cheques', 'customerId'), name: 'held', where: `"state" = 'held'` },
+  { ...by('orders', 'customerId', 'day', 'id'), name: 'open', where: `"state" = 'open'` },
+  { ...by('cheques', 'customerId', 'day', 'id'), name: 'held', where: `"state" = 'held'` },
   { ...by('verdicts', 'sequence'), name: 'held', where: `"status" = 'held'` },
   {
     ...by('verdicts', 'sequence'),

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { afterAll, describe } from 'vitest';
 import type { Engine } from '../engine';
 import { compiledCommandCheck, openPostgres, openSqlite } from '../node';
@@ -35,16 +35,28 @@ async function sqlitePlace(): Promise<Place> {
   };
 }
 
+async function runAt(url: string, statement: RawBuilder<unknown>): Promise<void> {
+  const { db } = openPostgres(url, { maxConnections: 1 });
+  await statement.execute(db).finally(() => db.destroy());
+}
+
+/** With `TEST_CITUS_WORKERS`, a comma-separated list of URLs, the server is their coordinator. */
 async function postgresPlace(serverUrl: string): Promise<Place> {
   const name = `fob_${randomUUID().replaceAll('-', '')}`;
-  const { db } = openPostgres(serverUrl, { maxConnections: 1 });
-  await sql`create database ${sql.id(name)}`.execute(db);
-  const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
+  const inDatabase = (url: string): string => Object.assign(new URL(url), { pathname: name }).href;
+  const workers = process.env.TEST_CITUS_WORKERS?.split(',') ?? [];
+  const servers = [serverUrl, ...workers];
+  for (const url of servers) {
+    await runAt(url, sql`create database ${sql.id(name)}`);
+    if (workers.length > 0) await runAt(inDatabase(url), sql`create extension citus`);
+  }
+  for (const { hostname, port } of workers.map((url) => new URL(url))) {
+    await runAt(inDatabase(serverUrl), sql`select citus_add_node(${hostname}, ${Number(port)})`);
+  }
   return {
-    connect: () => openPostgres(url),
+    connect: () => openPostgres(inDatabase(serverUrl)),
     async remove(): Promise<void> {
-      await sql`drop database ${sql.id(name)} with (force)`.execute(db);
-      await db.destroy();
+      for (const url of servers) await runAt(url, sql`drop database ${sql.id(name)} with (force)`);
     },
   };
 }

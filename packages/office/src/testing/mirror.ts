@@ -1,5 +1,5 @@
 import type { Command, Id, Records, TableName, Verdict } from '@fob/domain';
-import { COLUMNS, fromStored, type Stored, type SyncRequest, TABLES } from '@fob/protocol';
+import { fromCells, type SyncRequest, TABLES } from '@fob/protocol';
 import type { SyncResponse } from '@fob/protocol';
 import { sync } from '../feed/sync';
 import type { Actor, Office } from '../office';
@@ -49,10 +49,7 @@ export class Mirror {
       const held = this.tables.get(table) ?? new Map<Id, unknown>();
       this.tables.set(table, held);
       for (const id of removed) held.delete(id);
-      for (const cells of rows) {
-        const stored = Object.fromEntries(COLUMNS[table].map(({ name }, i) => [name, cells[i]]));
-        held.set(cells[0] as Id, fromStored(table, stored as Stored<TableName>));
-      }
+      for (const cells of rows) held.set(cells[0] as Id, fromCells(table, cells));
     }
     for (const [id, verdict] of verdicts) this.verdicts.set(id, verdict);
     this.cursor = cursor;

@@ -455,8 +455,8 @@ create index "cashEntries_day_userId" on "cashEntries" ("companyId", "day", "use
 create index "expenses_day_userId" on "expenses" ("companyId", "day", "userId");
 create index "cashDays_day_userId" on "cashDays" ("companyId", "day", "userId");
 create index "stockMoves_productId_day" on "stockMoves" ("companyId", "productId", "day");
-create index "orders_open" on "orders" ("companyId", "customerId") where "state" = 'open';
-create index "cheques_held" on "cheques" ("companyId", "customerId") where "state" = 'held';
+create index "orders_open" on "orders" ("companyId", "customerId", "day", "id") where "state" = 'open';
+create index "cheques_held" on "cheques" ("companyId", "customerId", "day", "id") where "state" = 'held';
 create index "verdicts_held" on "verdicts" ("companyId", "sequence") where "status" = 'held';
 create index "verdicts_review" on "verdicts" ("companyId", "sequence") where "review" is not null;
 create index "products_sku" on "products" ("companyId", lower("sku"));
