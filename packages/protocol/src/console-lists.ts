@@ -49,6 +49,8 @@ export type ReviewKind = (typeof REVIEW_KINDS)[number];
 export interface ReviewRow extends AuditRow {
   kind: ReviewKind;
   reasons: Reason[];
+  /** False for cash that a shop has paid, which must find its place in the books. */
+  rejectable: boolean;
   /** Null while the item is open. */
   reviewedAt: EpochMs | null;
   reviewedBy: Id | null;

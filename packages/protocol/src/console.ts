@@ -34,3 +34,27 @@ export type Refusal = Reason & {
   /** Which of the request's commands was refused. */
   index?: number;
 };
+
+/** The office may point a held command at other records. It cannot change goods or amounts. */
+export const CORRECTABLE_FIELDS = [
+  'customerId',
+  'routeId',
+  'priceGroupId',
+  'orderId',
+  'invoiceId',
+  'entryId',
+] as const;
+
+export type Corrections = Partial<Record<(typeof CORRECTABLE_FIELDS)[number], Id | null>>;
+
+/**
+ * `POST /api/reviews/{id}/settle`, which answers with the command's `verdict`.
+ * - `approve` decides a held command again, corrected, and lifts the holds that may be waived.
+ * - `reject` rejects a held command.
+ * - `dismiss` closes the review of an accepted one.
+ */
+export interface Settlement {
+  action: 'approve' | 'reject' | 'dismiss';
+  corrections?: Corrections;
+  note?: string;
+}

@@ -1,16 +1,10 @@
 import { COMMAND_KINDS, describeReason, type Reason } from '@fob/domain';
-import {
-  type AllOrNone,
-  CORRECTABLE_FIELDS,
-  directCommand,
-  executeAll,
-  readFacts,
-  settle,
-} from '@fob/office';
+import { type AllOrNone, directCommand, executeAll, readFacts, settle } from '@fob/office';
 import {
   type CommandsResponse,
   CONSOLE_LIMITS,
   type ConsoleCommand,
+  CORRECTABLE_FIELDS,
   SYNC_LIMITS,
   Wire,
 } from '@fob/protocol';

@@ -1,32 +1,12 @@
 import type { Command, Id, Reason, Verdict } from '@fob/domain';
+import { CORRECTABLE_FIELDS, type Corrections, type Settlement } from '@fob/protocol';
 import type { CompanyWrite, VerdictEntry } from '../books/company-write';
 import type { Actor, Office } from '../office';
 import { writeCompany } from '../write-company';
 import { conclude, rehear, type Rehearing, storedVerdicts } from './held';
 import { isCashReceipt } from './judge';
 
-/** The office may point a held command at other records. It cannot change goods or amounts. */
-export const CORRECTABLE_FIELDS = [
-  'customerId',
-  'routeId',
-  'priceGroupId',
-  'orderId',
-  'invoiceId',
-  'entryId',
-] as const;
-
-export type Corrections = Partial<Record<(typeof CORRECTABLE_FIELDS)[number], Id | null>>;
-
-/**
- * - `approve` decides a held command again, corrected, and lifts the holds that may be waived.
- * - `reject` rejects a held command.
- * - `dismiss` closes the review of an accepted one.
- */
-export interface Settlement {
-  action: 'approve' | 'reject' | 'dismiss';
-  corrections?: Corrections;
-  note?: string;
-}
+export type { Corrections, Settlement };
 
 /** A refusal has changed nothing. An approved command may still be held, for its next fault. */
 export type SettleResult = { ok: true; verdict: Verdict } | { ok: false; reason: Reason };

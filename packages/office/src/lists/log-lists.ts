@@ -1,6 +1,7 @@
-import type { Id, Verdict } from '@fob/domain';
+import type { Command, Id, Verdict } from '@fob/domain';
 import type { AuditRow, PhoneRow, ReviewRow } from '@fob/protocol';
 import { sql } from 'kysely';
+import { isCashReceipt } from '../commands/judge';
 import type { VerdictRow } from '../schema/tables';
 import { equalities, equals, momentRange, whether } from './filters';
 import type { Lists } from './list';
@@ -67,7 +68,8 @@ function toReview([entry, row]: [AuditRow, VerdictRow]): ReviewRow[] {
   const { reviewedAt, reviewedBy, reviewAction, reviewNote } = row;
   const reasons = verdict.status === 'accepted' ? (verdict.flags ?? []) : [verdict.reason];
   const review = { reviewedAt, reviewedBy, reviewAction, reviewNote };
-  return [{ ...entry, kind: row.review, reasons, ...review }];
+  const rejectable = verdict.status === 'held' && !isCashReceipt(entry.command as Command);
+  return [{ ...entry, kind: row.review, reasons, rejectable, ...review }];
 }
 
 const COMMAND_FILTERS = {

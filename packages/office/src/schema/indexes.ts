@@ -48,6 +48,16 @@ export const INDEXES: Index[] = [
     where: '"review" is not null',
   },
 
+  // The office's lists. Where nearly every row has the same value, only the others are indexed.
+  { ...by('orders', 'state', 'day'), where: `"state" <> 'billed'` },
+  { ...by('invoices', 'kind', 'day'), where: `"kind" <> 'invoice'` },
+  { ...by('ledger', 'type', 'day'), where: `"type" <> 'sale'` },
+  { ...by('ledger', 'day', 'method'), where: '"method" is not null' },
+  { ...by('visits', 'status', 'day'), where: `"status" <> 'visited'` },
+  { ...by('stockMoves', 'kind', 'day'), where: `"kind" <> 'sale'` },
+  by('stockMoves', 'day'),
+  by('verdicts', 'receivedAt', 'userId', 'kind', 'customerId'),
+
   // What the rules look up.
   { table: 'products', name: 'sku', on: 'lower("sku")' },
   { table: 'customers', name: 'code', on: 'lower("code")' },

@@ -459,6 +459,14 @@ create index "orders_open" on "orders" ("companyId", "customerId", "day", "id") 
 create index "cheques_held" on "cheques" ("companyId", "customerId", "day", "id") where "state" = 'held';
 create index "verdicts_held" on "verdicts" ("companyId", "sequence") where "status" = 'held';
 create index "verdicts_review" on "verdicts" ("companyId", "sequence") where "review" is not null;
+create index "orders_state_day" on "orders" ("companyId", "state", "day") where "state" <> 'billed';
+create index "invoices_kind_day" on "invoices" ("companyId", "kind", "day") where "kind" <> 'invoice';
+create index "ledger_type_day" on "ledger" ("companyId", "type", "day") where "type" <> 'sale';
+create index "ledger_day_method" on "ledger" ("companyId", "day", "method") where "method" is not null;
+create index "visits_status_day" on "visits" ("companyId", "status", "day") where "status" <> 'visited';
+create index "stockMoves_kind_day" on "stockMoves" ("companyId", "kind", "day") where "kind" <> 'sale';
+create index "stockMoves_day" on "stockMoves" ("companyId", "day");
+create index "verdicts_receivedAt_userId_kind_customerId" on "verdicts" ("companyId", "receivedAt", "userId", "kind", "customerId");
 create index "products_sku" on "products" ("companyId", lower("sku"));
 create index "customers_code" on "customers" ("companyId", lower("code"));
 create index "customers_routeId_id" on "customers" ("companyId", "routeId", "id");
