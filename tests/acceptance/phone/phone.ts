@@ -104,7 +104,7 @@ export class Phone {
 
   /** Airplane mode, once the app has installed itself, as a phone's would have. */
   async goOffline(): Promise<void> {
-    await this.page.waitForFunction('navigator.serviceWorker.controller !== null');
+    await expect.poll(() => this.page.evaluate('!!navigator.serviceWorker.controller')).toBe(true);
     await this.page.context().setOffline(true);
   }
 
@@ -170,6 +170,15 @@ export class Phone {
     await row.getByRole('textbox').first().fill(String(quantity));
   }
 
+  /** The number in a stepper: a product's name, then its pack's after a comma. */
+  quantity(name: string): Locator {
+    return this.field(`Quantity: ${name}`);
+  }
+
+  reviewCart(): Promise<void> {
+    return this.page.getByRole('checkbox', { name: 'In cart' }).check();
+  }
+
   /** Books the open cart, and waits for the screen that follows. */
   async book(): Promise<void> {
     await this.tap('Book');
@@ -182,6 +191,16 @@ export class Phone {
     for (const [product, quantity] of Object.entries(goods))
       await this.setQuantity(product, quantity);
     await this.book();
+  }
+
+  /** From the sample shop. Ends on the receipt. */
+  async receivePayment(amount: string, method: 'Cash' | 'Bank' | 'Cheque' = 'Cash'): Promise<void> {
+    await this.openRoute();
+    await this.tap(`Receive payment: ${SAMPLE.shop}`);
+    await this.field('Amount').fill(amount);
+    await this.page.getByRole('radio', { name: method }).click();
+    await this.tap('Save payment');
+    await this.byId('document-number').waitFor();
   }
 
   /** axe finds nothing serious on the screen in view, and nothing is wider than the phone. */
