@@ -28,6 +28,10 @@ const SAVE = statementFor(`update "heads" set "version" = ?, "token" = ?, "chang
 async function selectHead(db: Db, text: string, companyId: Id): Promise<Head> {
   const [row] = await run<HeadRow>(db, text, [companyId]);
   if (!row) throw new UnknownCompanyError(companyId);
+  return headOf(row);
+}
+
+export function headOf(row: HeadRow): Head {
   return {
     ...row,
     changes: JSON.parse(row.changes) as Head['changes'],

@@ -1,12 +1,13 @@
 import type { Id, Verdict } from '@fob/domain';
 import type { SyncRequest, SyncResponse } from '@fob/protocol';
 import { readBooks } from '../books/books';
-import { type Head, readHead } from '../books/head';
+import { type Head, headOf, readHead } from '../books/head';
 import { Batch, type Outcome } from '../commands/batch';
 import { run, statementFor } from '../engine';
 import { refreshDayTotals } from '../history/trade';
 import { hasStaleTotals } from '../history/tally-days';
 import type { Actor, Office } from '../office';
+import type { HeadRow } from '../schema/tables';
 import { writeCompany } from '../write-company';
 import { type Cursor, formatCursor, parseCursor } from './cursor';
 import { readPage } from './page';
@@ -32,7 +33,7 @@ interface Upload {
 async function upload(
   office: Office,
   actor: Actor,
-  { commands, priors = {} }: SyncRequest,
+  { commands, priors = {}, needsOwnRows }: SyncRequest,
   contact: Contact | undefined,
 ): Promise<Upload> {
   const note = contact && office.contacts.admits(contact, office.now()) ? contact : undefined;
@@ -50,7 +51,7 @@ async function upload(
     if (note) await noteContact(write.db, note, write.now);
     // A write of nothing but resends takes no version, and the next writer's rows must not be skipped.
     const tookVersion = outcomes.some((outcome) => !outcome.conflict && !outcome.resent);
-    return { outcomes, skip: tookVersion ? write.quietVersion : 0 };
+    return { outcomes, skip: tookVersion && !needsOwnRows ? write.quietVersion : 0 };
   });
 }
 
@@ -77,14 +78,20 @@ async function download(
   };
 }
 
-/** One round trip: runs a phone's commands, then reads the next page of what it lacks. */
+/**
+ * One round trip: runs a phone's commands, then reads the next page of what it lacks. A caller that
+ * has read the company's head during this request passes it, and an idle sync then reads nothing.
+ */
 export async function sync(
   office: Office,
   actor: Actor,
   request: SyncRequest,
   phoneId?: Id,
+  headRow?: HeadRow,
 ): Promise<SyncResponse> {
-  const head = await readHead(office.engine, office.db, actor.companyId);
+  const head = headRow
+    ? headOf(headRow)
+    : await readHead(office.engine, office.db, actor.companyId);
   const cursor = request.cursor === null ? undefined : parseCursor(request.cursor);
   const nothingNew = { verdicts: [], changes: [], cursor: request.cursor ?? '', more: false };
   if (request.cursor !== null && !(cursor && (await knows(office, head, cursor)))) {
