@@ -137,6 +137,7 @@ describe('old history', () => {
     const phone = await field.phone();
     const paid = await phone.book('karim', { salt: 1 });
     const unpaid = await phone.book('karim', { tea: 2 });
+    field.clock.skip(DAY_MS);
     await phone.act('payment.receive', {
       customerId: 'karim',
       amountMinor: 5000,

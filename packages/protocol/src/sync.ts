@@ -20,6 +20,8 @@ export interface SyncRequest {
   backlog?: number;
   /** Asks for an unused number prefix, as a phone does after each sign-in. */
   needsPrefix?: true;
+  /** Asks for the rows of these commands too: a reload that is not yet published will drop them. */
+  needsOwnRows?: true;
 }
 
 export interface TableChanges {

@@ -29,6 +29,7 @@ const SyncBody = Type.Object({
   ),
   backlog: Type.Optional(Type.Integer({ minimum: 0, maximum: 1e9 })),
   needsPrefix: Type.Optional(Type.Literal(true)),
+  needsOwnRows: Type.Optional(Type.Literal(true)),
 });
 
 const Range = Type.Object({ from: Wire.DayText, to: Wire.DayText });
@@ -54,7 +55,7 @@ export function syncRoutes(app: Api, { office, metrics }: Services): void {
     },
     ({ caller, body }) => {
       if (body.commands.length > 0) metrics.commands.inc(body.commands.length);
-      return sync(office, caller, body as unknown as SyncRequest, caller.sessionId);
+      return sync(office, caller, body as unknown as SyncRequest, caller.sessionId, caller.head);
     },
   );
 

@@ -5,7 +5,7 @@ import { PHONE_TABLES } from '../storage/schema';
 /** What each row was before a command wrote it. A row that the command made has no cells. */
 export type Undo = [table: TableName, id: Id, before?: Cell[]][];
 
-export function rowIdOf(effect: Effect): Id {
+function rowIdOf(effect: Effect): Id {
   return effect.op === 'put' ? effect.row.id : effect.id;
 }
 

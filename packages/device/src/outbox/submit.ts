@@ -14,6 +14,7 @@ import { factsIn } from '../storage/facts';
 import { updatePhone } from '../storage/phone';
 import { applyChanges } from '../storage/records';
 import type { Db } from '../storage/schema';
+import { rowsOf } from '../storage/statement';
 import { recordEffects, RowChanges } from './local-effects';
 import { nextNumber } from './numbers';
 import { phoneContext } from './replay';
@@ -97,11 +98,11 @@ function contentOf({ kind, payload }: Submission | Command): string {
 }
 
 async function earlierResult(db: Db, submission: Submission): Promise<SubmitResult | undefined> {
-  const row = await db
-    .selectFrom('outbox')
-    .select('command')
-    .where('id', '=', submission.id)
-    .executeTakeFirst();
+  const [row] = await rowsOf<{ command: string }>(
+    db,
+    'select command from outbox where id = ?',
+    submission.id,
+  );
   if (!row) return undefined;
   const command = JSON.parse(row.command) as Command;
   return contentOf(command) === contentOf(submission)
@@ -133,11 +134,8 @@ async function enqueue(
     allNew: ruleOf(command).selfContained ?? false,
   });
   await applyChanges(db, changes);
-  const { id, kind } = command;
-  await db
-    .insertInto('outbox')
-    .values({ id, kind, state: 'queued', undo: JSON.stringify(undo), command: json })
-    .execute();
+  const insert = `insert into outbox (id, kind, state, undo, command) values (?, ?, 'queued', ?, ?)`;
+  await rowsOf(db, insert, command.id, command.kind, JSON.stringify(undo), json);
   if (sequences) await updatePhone(db, { sequences });
 }
 

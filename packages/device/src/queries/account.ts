@@ -9,7 +9,6 @@ import {
 import { type Day, EMPTY_ACCOUNT, type Id, type LedgerEntry, type Named } from '@fob/domain';
 import { type OpenItem, type Route, settle, type Statement, statementOf } from '@fob/domain';
 import { type DayRange, SyncFailure } from '@fob/protocol';
-import { sql } from 'kysely';
 import { findRecord, selectRecords } from '../storage/records';
 import type { Db } from '../storage/schema';
 import type { QuerySource, Reading } from './query';
@@ -42,14 +41,14 @@ export async function readLedger(
 ): Promise<{ start: Account; entries: LedgerEntry[] }> {
   return {
     start: (await findRecord(db, 'broughtForward', customerId)) ?? EMPTY_ACCOUNT,
-    entries: await selectRecords(db, 'ledger', sql`customerId = ${customerId}`),
+    entries: await selectRecords(db, 'ledger', 'customerId = ?', customerId),
   };
 }
 
 /** Null if the shop has left this phone. */
 export async function account(reading: Reading, customerId: Id): Promise<ShopAccount | null> {
   const { db } = reading;
-  const [shop] = await selectShops(reading, sql`id = ${customerId}`);
+  const [shop] = await selectShops(reading, 'id = ?', customerId);
   if (!shop) return null;
   const { start, entries } = await readLedger(db, customerId);
   const settled = settle(start, entries);
@@ -59,7 +58,7 @@ export async function account(reading: Reading, customerId: Id): Promise<ShopAcc
     priceGroup: (await findRecord(db, 'priceGroups', shop.customer.priceGroupId)) ?? null,
     ageing: ageingOf(settled, await reading.today()),
     openItems: settled.openItems,
-    cheques: await selectRecords(db, 'cheques', sql`customerId = ${customerId} order by at desc`),
+    cheques: await selectRecords(db, 'cheques', 'customerId = ? order by at desc', customerId),
     mark: (await syncMarks(db, [customerId]))(customerId),
   };
 }

@@ -37,8 +37,14 @@ export async function expenses(
   { db, userId }: Reading,
   { from, to }: DayRange,
 ): Promise<MarkedExpense[]> {
-  const days = sql`cashDayId between ${cashDayId(userId, from)} and ${cashDayId(userId, to)}`;
-  const found = await selectRecords(db, 'expenses', sql`${days} order by day desc, at desc`);
+  const days = 'cashDayId between ? and ? order by day desc, at desc';
+  const found = await selectRecords(
+    db,
+    'expenses',
+    days,
+    cashDayId(userId, from),
+    cashDayId(userId, to),
+  );
   const markOf = await syncMarks(
     db,
     found.map(({ id }) => id),
@@ -76,7 +82,7 @@ export async function register(reading: Reading, chosenDay?: Day): Promise<CashR
   const day = chosenDay ?? (await reading.today());
   const id = cashDayId(userId, day);
   const cashDay = await findRecord(db, 'cashDays', id);
-  const entries = await selectRecords(db, 'cashEntries', sql`cashDayId = ${id} order by at desc`);
+  const entries = await selectRecords(db, 'cashEntries', 'cashDayId = ? order by at desc', id);
   const spent = await expenses(reading, { from: day, to: day });
   const shops = await recordsById(
     db,
@@ -87,7 +93,9 @@ export async function register(reading: Reading, chosenDay?: Day): Promise<CashR
   const [lastClosed] = await selectRecords(
     db,
     'cashDays',
-    sql`userId = ${userId} and day < ${day} and closedAt is not null order by day desc limit 1`,
+    'userId = ? and day < ? and closedAt is not null order by day desc limit 1',
+    userId,
+    day,
   );
   return {
     ...registerOf(cashDay, entries, spent),

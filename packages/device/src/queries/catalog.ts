@@ -30,7 +30,7 @@ const BARCODE_MATCHES = 50;
 const USUAL_DAYS = 90;
 const USUAL_ORDERS = 12;
 const USUAL_PRODUCTS = 50;
-const STANDING = sql`state in ('open', 'billed')`;
+const STANDING = `state in ('open', 'billed')`;
 
 async function describe({ db, company }: Reading, found: Product[]): Promise<CatalogProduct[]> {
   if (found.length === 0) return [];
@@ -88,7 +88,7 @@ export async function usualProducts(reading: Reading, customerId: Id): Promise<C
     select line.value ->> 'productId' as id
     from (
       select at, lines from orders
-      where customerId = ${customerId} and day >= ${addDays(await reading.today(), -USUAL_DAYS)} and ${STANDING}
+      where customerId = ${customerId} and day >= ${addDays(await reading.today(), -USUAL_DAYS)} and ${sql.raw(STANDING)}
       order by at desc limit ${USUAL_ORDERS}) as recent, json_each(recent.lines) as line
     where line.value ->> 'free' is null
     group by 1 order by count(distinct at) desc, max(at) desc, min(line.key)
@@ -102,8 +102,8 @@ export async function usualProducts(reading: Reading, customerId: Id): Promise<C
 
 /** The shop's newest order that still stands. Domain's `cartEntriesOf` makes a cart of it. */
 export async function lastOrder({ db }: Reading, customerId: Id): Promise<Order | null> {
-  const newest = sql`customerId = ${customerId} and ${STANDING} order by at desc, number desc limit 1`;
-  return (await selectRecords(db, 'orders', newest))[0] ?? null;
+  const newest = `customerId = ? and ${STANDING} order by at desc, number desc limit 1`;
+  return (await selectRecords(db, 'orders', newest, customerId))[0] ?? null;
 }
 
 /** All that prices a cart of these products for this shop today. Null if the shop has gone. */
@@ -120,7 +120,7 @@ export async function cartPrices(
     customer,
     day: await reading.today(),
     taxRates: await selectRecords(db, 'taxRates'),
-    schemes: await selectRecords(db, 'schemes', sql`active = 1`),
+    schemes: await selectRecords(db, 'schemes', 'active = 1'),
   };
   const gifts = schemesOnOffer(book).flatMap(({ offer }) =>
     offer.kind === 'free' ? [offer.freeProductId] : [],

@@ -1,7 +1,9 @@
 import type { Company, Day, Named, Unit, User } from '@fob/domain';
-import { sql } from 'kysely';
 import { findRecord, selectRecords } from '../storage/records';
 import type { Reading } from './query';
+
+/** For `selectRecords`: every row, in the order of a list. */
+export const BY_NAME = 'true order by name collate nocase, id';
 
 export interface Profile {
   company: Company;
@@ -29,11 +31,10 @@ export async function logo({ db }: Reading): Promise<string | null> {
 export type Lookups = Record<'categories' | 'brands' | 'priceGroups', Named[]> & { units: Unit[] };
 
 export async function lookups({ db }: Reading): Promise<Lookups> {
-  const byName = sql`1 order by name collate nocase`;
   return {
-    categories: await selectRecords(db, 'categories', byName),
-    brands: await selectRecords(db, 'brands', byName),
-    priceGroups: await selectRecords(db, 'priceGroups', byName),
-    units: await selectRecords(db, 'units', byName),
+    categories: await selectRecords(db, 'categories', BY_NAME),
+    brands: await selectRecords(db, 'brands', BY_NAME),
+    priceGroups: await selectRecords(db, 'priceGroups', BY_NAME),
+    units: await selectRecords(db, 'units', BY_NAME),
   };
 }

@@ -14,7 +14,6 @@ import {
   type Order,
 } from '@fob/domain';
 import { returnableUnits, reversalId, type ShopRecord } from '@fob/domain';
-import { sql } from 'kysely';
 import { findRecord, recordsById, selectRecords } from '../storage/records';
 import { readLedger } from './account';
 import { type CatalogProduct, productsById } from './catalog';
@@ -68,6 +67,7 @@ export interface Delivery {
 }
 
 const LISTED_DOCUMENTS = 100;
+const NEWEST_AT_SHOP = 'customerId = ? order by at desc, number desc';
 
 async function partiesOf(
   reading: Reading,
@@ -121,7 +121,7 @@ export async function invoice(reading: Reading, invoiceId: Id): Promise<InvoiceD
   const found = await findRecord(db, 'invoices', invoiceId);
   if (!found) return null;
   const parties = await partiesOf(reading, found);
-  const credits = await selectRecords(db, 'invoices', sql`ofInvoiceId = ${invoiceId} order by at`);
+  const credits = await selectRecords(db, 'invoices', 'ofInvoiceId = ? order by at', invoiceId);
   return {
     ...parties,
     invoice: found,
@@ -157,8 +157,8 @@ export async function shopOrders(
   { db }: Reading,
   customerId: Id,
 ): Promise<{ order: Order; mark: SyncMark }[]> {
-  const newest = sql`customerId = ${customerId} order by at desc, number desc limit ${LISTED_DOCUMENTS}`;
-  const orders = await selectRecords(db, 'orders', newest);
+  const newest = `${NEWEST_AT_SHOP} limit ${LISTED_DOCUMENTS}`;
+  const orders = await selectRecords(db, 'orders', newest, customerId);
   const markOf = await syncMarks(
     db,
     orders.map(({ id }) => id),
@@ -168,11 +168,7 @@ export async function shopOrders(
 
 /** The shop's invoices that still have goods to return, newest first. */
 export async function returnableInvoices({ db }: Reading, customerId: Id): Promise<Invoice[]> {
-  const all = await selectRecords(
-    db,
-    'invoices',
-    sql`customerId = ${customerId} order by at desc, number desc`,
-  );
+  const all = await selectRecords(db, 'invoices', NEWEST_AT_SHOP, customerId);
   const creditsOf = ({ id }: Invoice): Invoice[] =>
     all.filter(({ ofInvoiceId }) => ofInvoiceId === id);
   return all
@@ -183,8 +179,12 @@ export async function returnableInvoices({ db }: Reading, customerId: Id): Promi
 
 /** Orders that wait for delivery, by route and in visit order. */
 export async function deliveries({ db }: Reading, customerId?: Id): Promise<Delivery[]> {
-  const atShop = customerId === undefined ? sql`1` : sql`customerId = ${customerId}`;
-  const orders = await selectRecords(db, 'orders', sql`state = 'open' and ${atShop}`);
+  const orders = await selectRecords(
+    db,
+    'orders',
+    `state = 'open' and customerId = coalesce(?, customerId)`,
+    customerId ?? null,
+  );
   const shops = await recordsById(
     db,
     'customers',

@@ -1,7 +1,7 @@
 import { type Id, searchWords } from '@fob/domain';
 import type { Stored } from '@fob/protocol';
-import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../storage/schema';
+import { rowsOf } from '../storage/statement';
 
 export interface ProductSearch {
   /** Words of the name or SKU, in any order. */
@@ -19,30 +19,28 @@ export interface ProductSearch {
 const SORTED_MATCHES = 1000;
 const MAX_WORDS = 8;
 
-/** Trigrams that between them cover each word. A word of under three letters has none. */
-function trigramsOf(words: string[]): string[] {
-  return words.flatMap((word) => {
-    const letters = [...word];
-    const starts =
-      letters.length < 3
-        ? []
-        : Array.from({ length: Math.ceil(letters.length / 3) }, (_, i) =>
-            Math.min(i * 3, letters.length - 3),
-          );
-    return starts.map((start) => letters.slice(start, start + 3).join(''));
-  });
+/** Trigrams that between them cover the word, quoted for the text index. A short word has none. */
+function trigramsOf(word: string): string[] {
+  const letters = [...word];
+  const trigrams: string[] = [];
+  for (let end = letters.length; end > 0 && letters.length >= 3; end -= 3) {
+    const start = Math.max(0, end - 3);
+    trigrams.push(letters.slice(start, start + 3).join(''));
+  }
+  return trigrams.map((trigram) => `"${trigram.replaceAll('"', '""')}"`);
 }
 
 /** The products that may match, as a JSON array. Undefined when that would not narrow the search. */
 async function fewCandidates(db: Db, words: string[]): Promise<string | undefined> {
-  const match = trigramsOf(words).map((trigram) => `"${trigram.replaceAll('"', '""')}"`);
-  if (match.length === 0) return undefined;
-  const { rows } = await sql<{ count: number; list: string }>`
-    select count(*) as count, json_group_array(rowid) as list from (
-      select rowid from productText where productText match ${match.join(' ')} limit ${SORTED_MATCHES})`.execute(
+  const trigrams = words.flatMap(trigramsOf);
+  if (trigrams.length === 0) return undefined;
+  const [found] = await rowsOf<{ count: number; list: string }>(
     db,
+    `select count(*) as count, json_group_array(rowid) as list
+    from (select rowid from productText where productText match ? limit ${SORTED_MATCHES})`,
+    trigrams.join(' '),
   );
-  return rows[0] && rows[0].count < SORTED_MATCHES ? rows[0].list : undefined;
+  return found && found.count < SORTED_MATCHES ? found.list : undefined;
 }
 
 /** Active products in name order. */
@@ -50,19 +48,24 @@ export async function findProducts(db: Db, search: ProductSearch): Promise<Store
   const { text = '', categoryId, brandId, limit = 50 } = search;
   // SQLite would read a NUL as the end of the text.
   const words = searchWords(text.replaceAll('\0', ' ')).slice(0, MAX_WORDS);
-  const tests: RawBuilder<unknown>[] = [sql`active = 1`];
-  if (categoryId) tests.push(sql`categoryId = ${categoryId}`);
-  if (brandId) tests.push(sql`brandId = ${brandId}`);
-  tests.push(...words.map((word) => sql`instr(searchKey, ${word})`));
-
   const candidates = await fewCandidates(db, words);
-  const searched =
-    candidates === undefined
-      ? sql`products indexed by productsByName`
-      : sql`json_each(${candidates}) cross join products on n = value`;
-  const { rows } = await sql<Stored<'products'>>`
-    select * from products where n in (
-      select n from ${searched} where ${sql.join(tests, sql` and `)} order by searchKey limit ${limit})
-    order by searchKey`.execute(db);
-  return rows;
+  const clauses: [text: string, value: string | null | undefined][] = [
+    ['and categoryId = ?', categoryId],
+    ['and brandId = ?', brandId],
+    ...words.map((word): [string, string] => ['and instr(searchKey, ?)', word]),
+  ];
+  const tests = clauses.filter((test): test is [string, string] => Boolean(test[1]));
+  const searched = candidates
+    ? 'json_each(?) cross join products on n = value'
+    : 'products indexed by productsByName';
+  return rowsOf(
+    db,
+    `select * from products where n in (
+      select n from ${searched} where active = 1 ${tests.map(([test]) => test).join(' ')}
+      order by searchKey limit ?)
+    order by searchKey`,
+    ...(candidates ? [candidates] : []),
+    ...tests.map(([, value]) => value),
+    limit,
+  );
 }

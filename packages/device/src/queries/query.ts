@@ -1,7 +1,7 @@
 import { type Company, type Day, dayOf, type Id } from '@fob/domain';
 import type { SyncApi } from '@fob/protocol';
 import type { Clock } from '../clock';
-import { selectRecords } from '../storage/records';
+import { readCompany } from '../storage/records';
 import type { Db } from '../storage/schema';
 import type { Store } from '../storage/store';
 
@@ -53,12 +53,6 @@ export interface QueryContext {
   api: SyncApi;
   clock: Clock;
   userId: Id;
-}
-
-async function readCompany(db: Db): Promise<Company> {
-  const [company] = await selectRecords(db, 'company');
-  if (!company) throw new Error('The first download has not ended');
-  return company;
 }
 
 /** Collects the tables that the query depends on in `tables`. */

@@ -1,7 +1,7 @@
 import type { Command, Id, Minor, Reason, Verdict } from '@fob/domain';
-import { sql } from 'kysely';
 import { recordsById } from '../storage/records';
-import type { CommandState, Db } from '../storage/schema';
+import { type CommandState, type Db, IS_NOTICE, IS_OPEN, type OutboxRow } from '../storage/schema';
+import { rowsOf } from '../storage/statement';
 import { FAILED_AFTER_ATTEMPTS } from '../sync/status';
 import type { Reading } from './query';
 
@@ -62,15 +62,10 @@ function stateOf(state: CommandState, attempts: number): QueueItem['state'] {
   return attempts >= FAILED_AFTER_ATTEMPTS ? 'failed' : 'pending';
 }
 
-const NOTICES = sql<boolean>`(state in ('rejected', 'conflict') and not dismissed)`;
-
-async function selectItems(db: Db, where: typeof NOTICES): Promise<QueueItem[]> {
-  const rows = await db
-    .selectFrom('outbox')
-    .select(['command', 'state', 'attempts', 'verdict'])
-    .where(where)
-    .orderBy('seq')
-    .execute();
+async function selectItems(db: Db, where: string): Promise<QueueItem[]> {
+  const rows = await rowsOf<
+    Pick<OutboxRow, 'command' | 'state' | 'verdict'> & { attempts: number }
+  >(db, `select command, state, attempts, verdict from outbox where ${where} order by seq`);
   const items = rows.map((row) => {
     const command = JSON.parse(row.command) as Command;
     return { ...row, command, payload: command.payload as Described };
@@ -107,10 +102,10 @@ async function selectItems(db: Db, where: typeof NOTICES): Promise<QueueItem[]> 
 
 /** All that is not settled, and the notices, oldest first. */
 export function queue({ db }: Reading): Promise<QueueItem[]> {
-  return selectItems(db, sql`(state in ('queued', 'held') or ${NOTICES})`);
+  return selectItems(db, `${IS_OPEN} or ${IS_NOTICE}`);
 }
 
 /** Rejections and conflicts that the user has not dismissed, oldest first. */
 export function notices({ db }: Reading): Promise<QueueItem[]> {
-  return selectItems(db, NOTICES);
+  return selectItems(db, IS_NOTICE);
 }

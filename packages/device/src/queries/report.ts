@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { recordsById, recordsOf, selectRecords } from '../storage/records';
 import { ifReachable } from './account';
 import { productsById } from './catalog';
-import { readUser } from './company';
+import { BY_NAME, readUser } from './company';
 import type { QuerySource, Reading } from './query';
 
 export interface RouteStatus {
@@ -50,7 +50,8 @@ async function ownTrade(
     tallyOf(row).addEntry(row);
   const visits = db.selectFrom('visits').select(['day', 'customerId', 'status']);
   for (const row of await visits.where(own).execute()) tallyOf(row).addVisit(row);
-  for (const row of await selectRecords(db, 'expenses', own)) tallyOf(row).addExpense(row);
+  for (const row of await db.selectFrom('expenses').selectAll().where(own).execute())
+    tallyOf(row).addExpense(row);
   for (const { day } of await db
     .selectFrom('invoices')
     .select('day')
@@ -72,7 +73,7 @@ async function companyTrade(
   { db }: Reading,
   { from, to }: DayRange,
 ): Promise<[Day, TradeTotals][]> {
-  const days = await selectRecords(db, 'dayTotals', sql`id between ${from} and ${to}`);
+  const days = await selectRecords(db, 'dayTotals', 'id between ? and ?', from, to);
   return days.map(({ id, totals }) => [id, totals]);
 }
 
@@ -89,7 +90,7 @@ async function routeStatuses({ db }: Reading, totals: TradeTotals): Promise<Rout
     shopsByRoute.set(shop.routeId, ids);
     ids.push(shop.id);
   }
-  const routes = await selectRecords(db, 'routes', sql`1 order by name collate nocase, id`);
+  const routes = await selectRecords(db, 'routes', BY_NAME);
   return routes.map((route) => {
     const ids = shopsByRoute.get(route.id) ?? [];
     const visitedCount = ids.filter((id) => visited.has(id)).length;

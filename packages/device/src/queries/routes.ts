@@ -1,8 +1,9 @@
 import { type Customer, type Id, matchesSearch, type Minor, phoneKey } from '@fob/domain';
 import { type Route, weekdayOf } from '@fob/domain';
 import { fromStored, type Stored } from '@fob/protocol';
-import { type RawBuilder, sql } from 'kysely';
 import { findRecord, selectRecords } from '../storage/records';
+import { rowsOf } from '../storage/statement';
+import { BY_NAME } from './company';
 import type { Reading } from './query';
 import { type SyncMark, syncMarks } from './sync-marks';
 
@@ -38,25 +39,31 @@ export interface RouteShops {
   shops: RouteShop[];
 }
 
-/** Every customer, with its balance and today's visit. */
-async function shopsTable(reading: Reading): Promise<RawBuilder<unknown>> {
-  return sql`(
-    select customers.*,
-      coalesce((select balanceMinor from broughtForward where id = customers.id), 0)
-        + coalesce((select sum(amountMinor) from ledger where customerId = customers.id), 0)
-        as balanceMinor,
-      coalesce(visits.status, 'pending') as visitStatus,
-      coalesce(visits.reason, '') as skipReason
-    from customers left join visits on visits.id = (
-      select id from visits
-      where day = ${await reading.today()} and customerId = customers.id and userId = ${reading.userId}
-      order by at desc, id desc limit 1))`;
-}
+/** Every customer, with its balance and today's visit. Its values are the day and the user. */
+const SHOPS = `(
+  select customers.*,
+    coalesce((select balanceMinor from broughtForward where id = customers.id), 0)
+      + coalesce((select sum(amountMinor) from ledger where customerId = customers.id), 0)
+      as balanceMinor,
+    coalesce(visits.status, 'pending') as visitStatus,
+    coalesce(visits.reason, '') as skipReason
+  from customers left join visits on visits.id = (
+    select id from visits where day = ? and customerId = customers.id and userId = ?
+    order by at desc, id desc limit 1))`;
 
-export async function selectShops(reading: Reading, where: RawBuilder<unknown>): Promise<Shop[]> {
-  const { rows } = await sql<Stored<'customers'> & Omit<Shop, 'customer'>>`
-    select * from ${await shopsTable(reading)} where ${where} order by position, id`.execute(
-    reading.db,
+/** In visit order. `where` takes the id as its one value. */
+export async function selectShops(
+  { db, today, userId }: Reading,
+  where: string,
+  id: Id,
+): Promise<Shop[]> {
+  const statement = `select * from ${SHOPS} where ${where} order by position, id`;
+  const rows = await rowsOf<Stored<'customers'> & Omit<Shop, 'customer'>>(
+    db,
+    statement,
+    await today(),
+    userId,
+    id,
   );
   return rows.map((row) => ({
     customer: fromStored('customers', row),
@@ -67,18 +74,23 @@ export async function selectShops(reading: Reading, where: RawBuilder<unknown>):
 }
 
 /** A closed shop stays on its route until its account is settled. */
-const LISTED = sql`(active = 1 or balanceMinor != 0)`;
+const LISTED = '(active = 1 or balanceMinor != 0)';
 const NO_SHOPS = { shopCount: 0, visitedCount: 0, skippedCount: 0, balanceMinor: 0 };
 
 /** Today's routes come first. */
 export async function routes(reading: Reading): Promise<RouteSummary[]> {
-  const { rows } = await sql<typeof NO_SHOPS & { routeId: Id | null }>`
-    select routeId, count(*) as shopCount, sum(balanceMinor) as balanceMinor,
+  const today = await reading.today();
+  const rows = await rowsOf<typeof NO_SHOPS & { routeId: Id | null }>(
+    reading.db,
+    `select routeId, count(*) as shopCount, sum(balanceMinor) as balanceMinor,
       sum(visitStatus = 'visited') as visitedCount, sum(visitStatus = 'skipped') as skippedCount
-    from ${await shopsTable(reading)} where ${LISTED} group by routeId`.execute(reading.db);
+    from ${SHOPS} where ${LISTED} group by routeId`,
+    today,
+    reading.userId,
+  );
   const figures = new Map(rows.map(({ routeId, ...row }) => [routeId, row]));
-  const weekday = weekdayOf(await reading.today());
-  const all = await selectRecords(reading.db, 'routes', sql`1 order by name collate nocase, id`);
+  const weekday = weekdayOf(today);
+  const all = await selectRecords(reading.db, 'routes', BY_NAME);
   return all
     .map((route) => {
       const dueToday = route.beatDays.includes(weekday);
@@ -95,7 +107,7 @@ export async function routeShops(
 ): Promise<RouteShops | null> {
   const route = await findRecord(reading.db, 'routes', routeId);
   if (!route) return null;
-  const all = await selectShops(reading, sql`routeId = ${routeId} and ${LISTED}`);
+  const all = await selectShops(reading, `routeId = ? and ${LISTED}`, routeId);
   const markOf = await syncMarks(
     reading.db,
     all.map(({ customer }) => customer.id),
@@ -110,8 +122,8 @@ export async function routeShops(
 
 /** The next shop on this one's route that has no visit today, going round to any that were passed. */
 export async function nextShop(reading: Reading, customerId: Id): Promise<Customer | null> {
-  const routeId = sql`(select routeId from customers where id = ${customerId})`;
-  const shops = await selectShops(reading, sql`routeId = ${routeId}`);
+  const onItsRoute = 'routeId = (select routeId from customers where id = ?)';
+  const shops = await selectShops(reading, onItsRoute, customerId);
   const here = shops.findIndex(({ customer }) => customer.id === customerId);
   const ahead = [...shops.slice(here + 1), ...shops.slice(0, here)];
   return (

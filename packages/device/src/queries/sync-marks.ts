@@ -1,7 +1,6 @@
 import type { Id } from '@fob/domain';
-import { sql } from 'kysely';
-import { listOf } from '../storage/bulk';
-import type { Db } from '../storage/schema';
+import { LIST, rowsOf } from '../storage/statement';
+import { type Db, IS_OPEN } from '../storage/schema';
 import { FAILED_AFTER_ATTEMPTS } from '../sync/status';
 
 /** Whether the office has a record as the phone shows it. */
@@ -9,13 +8,16 @@ export type SyncMark = 'synced' | 'pending' | 'failed' | 'held';
 
 /** Returns a look-up for the given records, each marked by the newest open command that wrote it. */
 export async function syncMarks(db: Db, ids: readonly Id[]): Promise<(id: Id) => SyncMark> {
-  const { rows } = await sql<{ id: Id; mark: SyncMark }>`
-    select entry.value ->> 1 as id,
+  const rows = await rowsOf<{ id: Id; mark: SyncMark }>(
+    db,
+    `select entry.value ->> 1 as id,
       case when state = 'held' then 'held'
         when attempts >= ${FAILED_AFTER_ATTEMPTS} then 'failed' else 'pending' end as mark
     from outbox, json_each(outbox.undo) as entry
-    where state in ('queued', 'held') and entry.value ->> 1 in ${listOf(ids)}
-    order by seq`.execute(db);
+    where ${IS_OPEN} and entry.value ->> 1 in ${LIST}
+    order by seq`,
+    JSON.stringify(ids),
+  );
   const marks = new Map(rows.map(({ id, mark }) => [id, mark]));
   return (id) => marks.get(id) ?? 'synced';
 }

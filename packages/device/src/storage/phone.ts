@@ -1,15 +1,17 @@
 import type { EpochMs, Id } from '@fob/domain';
 import { DeviceOpenError } from '../open-error';
 import type { Db, PhoneRow } from './schema';
+import { rowsOf } from './statement';
 
 export const NO_DOWNLOAD = { stagedCursor: null, paging: 0, sentThroughSeq: 0, awaitedSeq: 0 };
 
-export function readPhone(db: Db): Promise<PhoneRow> {
-  return db.selectFrom('phone').selectAll().executeTakeFirstOrThrow();
+export async function readPhone(db: Db): Promise<PhoneRow> {
+  return (await rowsOf<PhoneRow>(db, 'select * from phone'))[0] as PhoneRow;
 }
 
 export async function updatePhone(db: Db, fields: Partial<PhoneRow>): Promise<void> {
-  await db.updateTable('phone').set(fields).execute();
+  const assignments = Object.keys(fields).map((name) => `${name} = ?`);
+  await rowsOf(db, `update phone set ${assignments.join(', ')}`, ...Object.values(fields));
 }
 
 /** Gives an empty database to the user, and refuses one that is somebody else's. */

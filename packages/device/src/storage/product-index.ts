@@ -1,7 +1,7 @@
 import { barcodeKey, type Id, type Pack, searchKey } from '@fob/domain';
 import { type Cell, COLUMNS } from '@fob/protocol';
 import { CompiledQuery, sql } from 'kysely';
-import { listOf, upsertStatement } from './bulk';
+import { listOf, upsertStatement } from './statement';
 import type { Db } from './schema';
 
 const FIELDS = COLUMNS.products.map(({ name }) => name);

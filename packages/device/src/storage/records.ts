@@ -1,7 +1,6 @@
-import type { Id, Records, TableName } from '@fob/domain';
+import type { Company, Id, Records, TableName } from '@fob/domain';
 import { type Cell, COLUMNS, fromStored, type Stored, type TableChanges } from '@fob/protocol';
-import { CompiledQuery, type Expression, sql } from 'kysely';
-import { listOf, upsertStatement } from './bulk';
+import { LIST, rowsOf, upsertStatement } from './statement';
 import { clearProducts, removeProducts, upsertProducts } from './product-index';
 import type { Db } from './schema';
 
@@ -9,15 +8,17 @@ export function recordsOf<T extends TableName>(table: T, rows: Stored<T>[]): Rec
   return rows.map((row) => fromStored(table, row));
 }
 
+/** `where` may go on to order and limit the rows. */
 export async function selectRecords<T extends TableName>(
   db: Db,
   table: T,
-  where: Expression<unknown> = sql`1`,
+  where = 'true',
+  ...values: Cell[]
 ): Promise<Records[T][]> {
-  const { rows } = await sql<Stored<T>>`select * from ${sql.table(table)} where ${where}`.execute(
-    db,
+  return recordsOf(
+    table,
+    await rowsOf<Stored<T>>(db, `select * from "${table}" where ${where}`, ...values),
   );
-  return recordsOf(table, rows);
 }
 
 export async function recordsById<T extends TableName>(
@@ -27,7 +28,7 @@ export async function recordsById<T extends TableName>(
 ): Promise<Map<Id, Records[T]>> {
   const wanted = [...new Set(ids)].filter((id) => id !== null);
   if (wanted.length === 0) return new Map();
-  const records = await selectRecords(db, table, sql`id in ${listOf(wanted)}`);
+  const records = await selectRecords(db, table, `id in ${LIST}`, JSON.stringify(wanted));
   return new Map(records.map((record) => [record.id, record]));
 }
 
@@ -36,7 +37,13 @@ export async function findRecord<T extends TableName>(
   table: T,
   id: Id | null,
 ): Promise<Records[T] | undefined> {
-  return id === null ? undefined : (await selectRecords(db, table, sql`id = ${id}`))[0];
+  return id === null ? undefined : (await selectRecords(db, table, 'id = ?', id))[0];
+}
+
+export async function readCompany(db: Db): Promise<Company> {
+  const [company] = await selectRecords(db, 'company');
+  if (!company) throw new Error('The first download has not ended');
+  return company;
 }
 
 const upserts = new Map<TableName, string>();
@@ -50,12 +57,12 @@ async function upsertRows(db: Db, table: TableName, rows: Cell[][]): Promise<voi
       COLUMNS[table].map(({ name }) => name),
     );
   upserts.set(table, statement);
-  await db.executeQuery(CompiledQuery.raw(statement, [JSON.stringify(rows)]));
+  await rowsOf(db, statement, JSON.stringify(rows));
 }
 
 async function removeRows(db: Db, table: TableName, ids: Id[]): Promise<void> {
   if (table === 'products') return removeProducts(db, ids);
-  await db.deleteFrom(table).where('id', 'in', listOf(ids)).execute();
+  await rowsOf(db, `delete from "${table}" where id in ${LIST}`, JSON.stringify(ids));
 }
 
 /** Every write to the books goes through here, with one statement for each table. */

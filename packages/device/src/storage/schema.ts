@@ -32,8 +32,11 @@ export interface PhoneRow {
 
 export type CommandState = 'queued' | 'held' | 'conflict' | 'accepted' | 'rejected';
 
-/** A command whose local effects stand in for the office's. */
-export const OPEN_STATES = ['queued', 'held'] as const;
+/** In SQL: a command that the office has not settled, whose local effects stand in for its own. */
+export const IS_OPEN = `state in ('queued', 'held')`;
+
+/** In SQL: a command that the user must be told of. */
+export const IS_NOTICE = `(state in ('rejected', 'conflict') and not dismissed)`;
 
 export interface OutboxRow {
   seq: Generated<number>;

@@ -3,7 +3,8 @@ import { SYNC_LIMITS, type SyncApi, SyncFailure, type SyncRequest } from '@fob/p
 import { sql } from 'kysely';
 import type { Clock } from '../clock';
 import { readPhone } from '../storage/phone';
-import type { Db } from '../storage/schema';
+import type { Db, OutboxRow } from '../storage/schema';
+import { rowsOf } from '../storage/statement';
 import type { Store } from '../storage/store';
 import { receive } from './receive';
 
@@ -18,42 +19,36 @@ export interface Trip {
 }
 
 async function countQueued(db: Db, afterSeq: number): Promise<number> {
-  const { count } = await db
-    .selectFrom('outbox')
-    .select(sql<number>`count(*)`.as('count'))
-    .where('state', '=', 'queued')
-    .where('seq', '>', afterSeq)
-    .executeTakeFirstOrThrow();
-  return count;
+  const statement = `select count(*) as count from outbox where state = 'queued' and seq > ?`;
+  const [row] = await rowsOf<{ count: number }>(db, statement, afterSeq);
+  return row?.count ?? 0;
 }
 
-async function nextBatch(
-  db: Db,
-  afterSeq: number,
-  size: number,
-): Promise<{ commands: Command[]; priors: Record<Id, Verdict>; throughSeq: number }> {
-  const rows = await db
-    .selectFrom('outbox')
-    .select(['seq', 'id', 'command', 'verdict'])
-    .where('state', '=', 'queued')
-    .where('seq', '>', afterSeq)
-    .orderBy('seq')
-    .limit(size)
-    .execute();
-  const batch = {
-    commands: [] as Command[],
-    priors: {} as Record<Id, Verdict>,
-    throughSeq: afterSeq,
-  };
+interface Batch {
+  commands: Command[];
+  priors: Record<Id, Verdict>;
+  throughSeq: number;
+  /** It is known that nothing waits behind it. */
+  whole: boolean;
+}
+
+async function nextBatch(db: Db, afterSeq: number, size: number): Promise<Batch> {
+  const batch: Batch = { commands: [], priors: {}, throughSeq: afterSeq, whole: false };
+  if (size === 0) return batch;
+  const rows = await rowsOf<Pick<OutboxRow, 'id' | 'command' | 'verdict'> & { seq: number }>(
+    db,
+    `select seq, id, command, verdict from outbox where state = 'queued' and seq > ? order by seq limit ${size}`,
+    afterSeq,
+  );
   let chars = 0;
   for (const { seq, id, command, verdict } of rows) {
     chars += command.length + (verdict?.length ?? 0);
-    if (chars > BATCH_CHARS && batch.commands.length > 0) break;
+    if (chars > BATCH_CHARS && batch.commands.length > 0) return batch;
     batch.commands.push(JSON.parse(command) as Command);
     if (verdict) batch.priors[id] = JSON.parse(verdict) as Verdict;
     batch.throughSeq = seq;
   }
-  return batch;
+  return { ...batch, whole: rows.length < size };
 }
 
 /** One round trip with the office. The database is free for the user while it is on the way. */
@@ -68,15 +63,16 @@ export class Exchange {
     return this.store.read(async (db) => {
       const phone = await readPhone(db);
       const fromSeq = phone.sentThroughSeq;
-      const { commands, priors, throughSeq } = await nextBatch(
+      const { commands, priors, throughSeq, whole } = await nextBatch(
         db,
         fromSeq,
         phone.paging ? 0 : batchSize,
       );
       const request: SyncRequest = { cursor: phone.stagedCursor ?? phone.cursor, commands };
-      const backlog = await countQueued(db, throughSeq);
+      const backlog = whole ? 0 : await countQueued(db, throughSeq);
       if (backlog > 0) request.backlog = backlog;
       if (Object.keys(priors).length > 0) request.priors = priors;
+      if (phone.stagedCursor !== null && commands.length > 0) request.needsOwnRows = true;
       if (phone.needsPrefix) request.needsPrefix = true;
       return { request, fromSeq, throughSeq };
     });

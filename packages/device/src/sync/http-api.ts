@@ -124,7 +124,7 @@ async function call<T>(
   // Only the server's own problem document may end a session: a portal can send any status.
   const code = field(json, 'code');
   if (status === 403 && code === ACCOUNT_INACTIVE) throw new SyncFailure('inactive', status);
-  if (status === 401 && code === 'sessionEnded') throw new SyncFailure('signedOut', status);
+  if (status === 401 && code === 'session_ended') throw new SyncFailure('signedOut', status);
   throw new SyncFailure('server', status);
 }
 

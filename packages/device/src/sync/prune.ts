@@ -2,6 +2,7 @@ import { addDays, type Day, type EpochMs } from '@fob/domain';
 import { sql } from 'kysely';
 import { DAY_MS } from '../clock';
 import type { Db } from '../storage/schema';
+import { rowsOf } from '../storage/statement';
 
 /** Settled commands are kept this long, to be sent again if the server is restored. */
 export const KEEP_COMMANDS_DAYS = 45;
@@ -9,34 +10,39 @@ export const KEEP_COMMANDS_DAYS = 45;
 /** `historyFrom` moves a month at a time, so it may run this far ahead of the days that passed. */
 const HISTORY_STEP_DAYS = 31;
 
-const NOT_UNSENT = sql<boolean>`id not in (
+const NOT_UNSENT = `id not in (
   select entry.value ->> 1 from outbox, json_each(outbox.undo) as entry where state = 'queued')`;
 
-const UNPAID_INVOICES = sql<string>`(
+const UNPAID_INVOICES = `(
   select item.value ->> 'invoiceId' from broughtForward, json_each(openItems) as item
   where item.value ->> 'invoiceId' is not null)`;
 
 /** These entries are in the brought-forward balances, and would otherwise count twice. */
 export async function dropBroughtForward(db: Db, historyFrom: Day): Promise<void> {
-  const old = db.selectFrom('ledger').select('id').where('day', '<', historyFrom).where(NOT_UNSENT);
+  const old = `from ledger where day < ? and ${NOT_UNSENT}`;
   // Looking first spares every screen that shows a balance a needless refresh.
-  if (await old.limit(1).executeTakeFirst())
-    await db.deleteFrom('ledger').where('id', 'in', old).execute();
+  const found = await rowsOf(db, `select 1 ${old} limit 1`, historyFrom);
+  if (found.length > 0) await rowsOf(db, `delete ${old}`, historyFrom);
 }
 
 /** Drops what is older than the phone's history, unless there is still work to do on it. */
 export async function dropHistory(db: Db, historyFrom: Day): Promise<void> {
-  const old = sql<boolean>`day < ${historyFrom} and ${NOT_UNSENT}`;
-  for (const table of ['visits', 'cashEntries', 'expenses', 'cashDays'] as const) {
-    await db.deleteFrom(table).where(old).execute();
+  const finished = {
+    visits: 'true',
+    cashEntries: 'true',
+    expenses: 'true',
+    cashDays: 'true',
+    orders: `state != 'open'`,
+    cheques: `state != 'held'`,
+    invoices: `coalesce(ofInvoiceId, id) not in ${UNPAID_INVOICES}`,
+  };
+  for (const [table, where] of Object.entries(finished)) {
+    await rowsOf(
+      db,
+      `delete from ${table} where day < ? and ${where} and ${NOT_UNSENT}`,
+      historyFrom,
+    );
   }
-  await db.deleteFrom('orders').where(old).where('state', '!=', 'open').execute();
-  await db.deleteFrom('cheques').where(old).where('state', '!=', 'held').execute();
-  await db
-    .deleteFrom('invoices')
-    .where(old)
-    .where(sql`coalesce(ofInvoiceId, id)`, 'not in', UNPAID_INVOICES)
-    .execute();
   await db.deleteFrom('dayTotals').where('id', '<', historyFrom).execute();
 }
 

@@ -8,17 +8,19 @@ import {
   type Verdict,
 } from '@fob/domain';
 import { COMMAND_KINDS } from '@fob/domain';
-import { sql } from 'kysely';
 import { RowChanges, type Undo } from '../outbox/local-effects';
-import { replay, restoreRows } from '../outbox/replay';
-import { listOf } from '../storage/bulk';
+import { replay } from '../outbox/replay';
+import { LIST, rowsOf } from '../storage/statement';
 import { updatePhone } from '../storage/phone';
-import { applyChanges } from '../storage/records';
-import { type Db, OPEN_STATES, type PhoneRow } from '../storage/schema';
+import { applyChanges, readCompany } from '../storage/records';
+import { type Db, IS_OPEN, type OutboxRow, type PhoneRow } from '../storage/schema';
 import { type Answers, applyPage, applyStagedPage, type Page, stagedAnswers } from './pages';
 import { dropBroughtForward, dropHistory, dropSettledCommands } from './prune';
 
 const SELF_CONTAINED = COMMAND_KINDS.filter((kind) => ruleOf({ kind }).selfContained);
+
+/** A command whose local rows need not be worked out again, whatever else changes. */
+const STANDS = `(state = 'queued' and kind in ('${SELF_CONTAINED.join(`', '`)}'))`;
 
 /** What a whole download says of the phone's commands. A later page overrules an earlier one. */
 class Outcomes {
@@ -42,27 +44,22 @@ class Outcomes {
  */
 async function undoLocalEffects(db: Db, outcomes: Outcomes): Promise<number | undefined> {
   const refused = outcomes.idsWhere(({ status }) => status !== 'accepted');
-  const standing = sql<boolean>`(state = 'queued' and kind in ${listOf(SELF_CONTAINED)})`;
-  const open = db.selectFrom('outbox').where('state', 'in', OPEN_STATES);
-  const { fromSeq } = await open
-    .select(sql<number | null>`min(seq)`.as('fromSeq'))
-    .$if(!outcomes.reloaded, (query) =>
-      query.where(
-        sql<boolean>`(not ${standing} or seq in (select seq from outbox where id in ${listOf(refused)}))`,
-      ),
-    )
-    .executeTakeFirstOrThrow();
+  const [{ fromSeq } = { fromSeq: null }] = await rowsOf<{ fromSeq: number | null }>(
+    db,
+    `select min(seq) as fromSeq from outbox where ${IS_OPEN}
+      and (? or not ${STANDS} or seq in (select seq from outbox where id in ${LIST}))`,
+    Number(outcomes.reloaded),
+    JSON.stringify(refused),
+  );
   if (fromSeq === null) return undefined;
 
-  const accepted = outcomes.reloaded
-    ? []
-    : outcomes.idsWhere(({ status }) => status === 'accepted');
-  const undone = await open
-    .select('undo')
-    .where('seq', '>=', fromSeq)
-    .where(sql<boolean>`not (${standing} and id in ${listOf(accepted)})`)
-    .orderBy('seq', 'desc')
-    .execute();
+  const undone = await rowsOf<{ undo: string | null }>(
+    db,
+    `select undo from outbox where ${IS_OPEN} and seq >= ? and not (${STANDS} and id in ${LIST})
+    order by seq desc`,
+    fromSeq,
+    JSON.stringify(outcomes.idsWhere(({ status }) => status === 'accepted')),
+  );
   const changes = new RowChanges();
   for (const { undo } of undone) if (undo) changes.undo(JSON.parse(undo) as Undo);
   await applyChanges(db, changes);
@@ -81,37 +78,25 @@ async function storeOutcomes(
     JSON.stringify(verdict),
   ]);
   if (rows.length === 0) return;
-  await sql`update outbox
-    set state = answer.value ->> 1, verdict = answer.value ->> 2, undo = null,
-      settledAt = ${now}, settledUnder = ${historyFrom}
-    from jsonb_each(${JSON.stringify(rows)}) as answer
-    where outbox.id = answer.value ->> 0 and state in ('queued', 'held')`.execute(db);
-}
-
-/** A reload has dropped these commands' rows, which the office may have left out as known here. */
-async function restoreAccepted(db: Db, userId: Id, outcomes: Outcomes): Promise<void> {
-  const rows = await db
-    .selectFrom('outbox')
-    .select('command')
-    .where('id', 'in', listOf(outcomes.idsWhere(({ status }) => status === 'accepted')))
-    .where('kind', 'in', SELF_CONTAINED)
-    .where('state', '=', 'queued')
-    .execute();
-  await restoreRows(
+  await rowsOf(
     db,
-    userId,
-    rows.map(({ command }) => JSON.parse(command) as Command),
+    `update outbox
+    set state = answer.value ->> 1, verdict = answer.value ->> 2, undo = null,
+      settledAt = ?, settledUnder = ?
+    from jsonb_each(?) as answer
+    where outbox.id = answer.value ->> 0 and ${IS_OPEN}`,
+    now,
+    historyFrom,
+    JSON.stringify(rows),
   );
 }
 
 async function replayOpen(db: Db, userId: Id, fromSeq: number): Promise<void> {
-  const rows = await db
-    .selectFrom('outbox')
-    .select(['command', 'verdict'])
-    .where('state', 'in', OPEN_STATES)
-    .where('seq', '>=', fromSeq)
-    .orderBy('seq')
-    .execute();
+  const rows = await rowsOf<Pick<OutboxRow, 'command' | 'verdict'>>(
+    db,
+    `select command, verdict from outbox where ${IS_OPEN} and seq >= ? order by seq`,
+    fromSeq,
+  );
   const showing = rows.filter(
     ({ verdict }) => !verdict || keepsLocalEffects(JSON.parse(verdict) as Verdict),
   );
@@ -135,12 +120,8 @@ export async function publish(db: Db, phone: PhoneRow, last: Page, now: EpochMs)
   const fromSeq = await undoLocalEffects(db, outcomes);
   for (const page of staged) await applyStagedPage(db, page);
   await applyPage(db, last);
-  if (outcomes.reloaded) await restoreAccepted(db, phone.userId, outcomes);
 
-  const { historyFrom } = await db
-    .selectFrom('company')
-    .select('historyFrom')
-    .executeTakeFirstOrThrow();
+  const { historyFrom } = await readCompany(db);
   await storeOutcomes(db, outcomes, now, historyFrom);
   await dropBroughtForward(db, historyFrom);
   if (outcomes.reloaded || historyFrom !== phone.prunedBefore) {

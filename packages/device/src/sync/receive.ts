@@ -1,9 +1,8 @@
 import type { EpochMs, Id } from '@fob/domain';
 import { SyncFailure, type SyncResponse } from '@fob/protocol';
-import { sql } from 'kysely';
 import { skipUsedNumbers } from '../outbox/numbers';
 import { NO_DOWNLOAD, readPhone, updatePhone } from '../storage/phone';
-import { listOf } from '../storage/bulk';
+import { LIST, listOf, rowsOf } from '../storage/statement';
 import type { Db } from '../storage/schema';
 import type { Trip } from './exchange';
 import { applyPage, type Page, stagePage } from './pages';
@@ -46,6 +45,11 @@ export async function receive(
   return true;
 }
 
+async function lastQueued(db: Db, where: string, ...values: string[]): Promise<number> {
+  const statement = `select max(seq) as seq from outbox where state = 'queued' and ${where}`;
+  return (await rowsOf<{ seq: number | null }>(db, statement, ...values))[0]?.seq ?? 0;
+}
+
 /** Otherwise the same batch would be sent again without a pause, for ever. */
 function requireAnswers({ request }: Trip, { verdicts }: SyncResponse): void {
   const answered = new Set(verdicts.map(([id]) => id));
@@ -60,13 +64,7 @@ async function lastUnsentWithVerdict(db: Db, trip: Trip, reply: SyncResponse): P
   const sent = new Set(trip.request.commands.map(({ id }) => id));
   const others = reply.verdicts.map(([id]) => id).filter((id) => !sent.has(id));
   if (others.length === 0) return 0;
-  const { seq } = await db
-    .selectFrom('outbox')
-    .select(sql<number | null>`max(seq)`.as('seq'))
-    .where('id', 'in', listOf(others))
-    .where('state', '=', 'queued')
-    .executeTakeFirstOrThrow();
-  return seq ?? 0;
+  return lastQueued(db, `id in ${LIST}`, JSON.stringify(others));
 }
 
 /**
@@ -86,10 +84,10 @@ async function startOver(db: Db, conflicts: Id[]): Promise<void> {
     .set({ state: 'queued', attempts: 0 })
     .where('state', 'in', ['accepted', 'rejected', 'held'])
     .execute();
-  const { seq } = await db
-    .selectFrom('outbox')
-    .select(sql<number | null>`max(seq)`.as('seq'))
-    .where('state', '=', 'queued')
-    .executeTakeFirstOrThrow();
-  await updatePhone(db, { ...NO_DOWNLOAD, cursor: null, awaitedSeq: seq ?? 0, needsPrefix: 1 });
+  await updatePhone(db, {
+    ...NO_DOWNLOAD,
+    cursor: null,
+    awaitedSeq: await lastQueued(db, 'true'),
+    needsPrefix: 1,
+  });
 }

@@ -1,8 +1,8 @@
 import type { EpochMs } from '@fob/domain';
 import type { SyncFailureKind } from '@fob/protocol';
-import { sql } from 'kysely';
 import { type Clock, DAY_MS } from '../clock';
-import type { Db } from '../storage/schema';
+import { type Db, IS_NOTICE } from '../storage/schema';
+import { rowsOf } from '../storage/statement';
 import type { Store } from '../storage/store';
 
 /** A command shows as failed after this many failed attempts. It is still retried. */
@@ -42,16 +42,16 @@ export interface SyncStatus extends StoredStatus, Activity {
 
 type StatusRow = Omit<StoredStatus, 'ready' | 'sessionExpired'> & { signedInAt: EpochMs };
 
-const STATUS = sql<StatusRow>`
+const STATUS = `
   select syncedAt, signedInAt, pending, failed,
     (select count(*) from outbox where state = 'held') as held,
-    (select count(*) from outbox where state in ('rejected', 'conflict') and not dismissed) as notices
+    (select count(*) from outbox where ${IS_NOTICE}) as notices
   from phone, (
     select count(*) as pending, count(*) filter (where attempts >= ${FAILED_AFTER_ATTEMPTS}) as failed
     from outbox where state = 'queued')`;
 
 async function readStatus(db: Db, now: EpochMs): Promise<StoredStatus> {
-  const { signedInAt, ...row } = (await STATUS.execute(db)).rows[0] as StatusRow;
+  const { signedInAt, ...row } = (await rowsOf(db, STATUS))[0] as StatusRow;
   const contactAt = Math.max(signedInAt, row.syncedAt ?? 0);
   const sessionExpired = now - contactAt > OFFLINE_SESSION_DAYS * DAY_MS;
   return { ...row, ready: row.syncedAt !== null, sessionExpired };

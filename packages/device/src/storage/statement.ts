@@ -1,4 +1,17 @@
-import { type RawBuilder, sql } from 'kysely';
+import type { Cell } from '@fob/protocol';
+import { CompiledQuery, type RawBuilder, sql } from 'kysely';
+import type { Db } from './schema';
+
+/**
+ * Runs SQL as it is written, for the paths where building a query would cost more than running it.
+ * Whatever a user or the server gave goes in `values`, never in the text.
+ */
+export async function rowsOf<R>(db: Db, statement: string, ...values: Cell[]): Promise<R[]> {
+  return (await db.executeQuery<R>(CompiledQuery.raw(statement, values))).rows;
+}
+
+/** The right side of an `in`, for one value that is a JSON array. */
+export const LIST = '(select value from json_each(?))';
 
 /** The right side of an `in`, as one parameter however many values there are. */
 export function listOf<T extends string | number>(values: readonly T[]): RawBuilder<T> {
