@@ -9,16 +9,12 @@ import './theme/fonts.css';
 document.documentElement.lang = locale;
 document.documentElement.dir = direction;
 
-const [i18nProvider, signInError] = await Promise.all([
-  loadI18nProvider(locale),
-  completeSignIn().catch((error: unknown) => error),
-]);
+const [i18nProvider] = await Promise.all([loadI18nProvider(locale), completeSignIn()]);
 
 // Made after the sign-in, which changes the address.
-const router = createBrowserRouter(
-  [{ path: '*', element: <App i18nProvider={i18nProvider} signInError={signInError} /> }],
-  { basename: import.meta.env.BASE_URL.replace(/\/$/, '') },
-);
+const router = createBrowserRouter([{ path: '*', element: <App i18nProvider={i18nProvider} /> }], {
+  basename: import.meta.env.BASE_URL.replace(/\/$/, ''),
+});
 
 const root = document.getElementById('root');
 if (root) createRoot(root).render(<RouterProvider router={router} />);

@@ -40,14 +40,9 @@ export async function completeSignIn(): Promise<void> {
   const answer = new URL(window.location.href);
   if (answer.pathname !== HOME || !answer.searchParams.has('state')) return;
   window.history.replaceState(null, '', HOME);
-  try {
-    const { state } = await manager.signinRedirectCallback(answer.href);
-    if (typeof state === 'string') window.history.replaceState(null, '', state);
-  } catch (error) {
-    // Any other failure, such as an answer replayed by the Back button, just asks for a new sign-in.
-    const failure = failureOf(error);
-    if (failure.problem.code === ACCOUNT_INACTIVE) throw failure;
-  }
+  // An answer that is no good, such as one replayed by the Back button, leads to a new sign-in.
+  const user = await manager.signinRedirectCallback(answer.href).catch(() => undefined);
+  if (typeof user?.state === 'string') window.history.replaceState(null, '', user.state);
 }
 
 export async function signOut(): Promise<void> {

@@ -41,13 +41,14 @@ export function inputProps(
 }
 
 interface WordsInputProps extends FieldProps {
-  /** `code` is for text that reads left to right in every language. */
-  kind?: 'name' | 'code' | 'note' | 'email' | 'tel';
+  /** A `word` is a short name. `code` is for text that reads left to right in every language. */
+  kind?: 'name' | 'word' | 'code' | 'note' | 'email' | 'tel';
 }
 
 const MAX_CHARS = {
   name: LIMITS.nameChars,
   email: LIMITS.nameChars,
+  word: LIMITS.codeChars,
   code: LIMITS.codeChars,
   tel: LIMITS.codeChars,
   note: LIMITS.noteChars,
@@ -55,7 +56,7 @@ const MAX_CHARS = {
 
 /** Text, which is `''` when empty. */
 export function WordsInput({ kind = 'name', ...field }: WordsInputProps): ReactElement {
-  const words = kind === 'name' || kind === 'note';
+  const words = kind === 'name' || kind === 'word' || kind === 'note';
   return (
     <TextInput
       {...inputProps(field, maxLength(MAX_CHARS[kind]))}

@@ -27,12 +27,7 @@ const pages = FEATURES.flatMap((feature) => feature.pages).map(({ path, load }) 
   return <Route key={path} path={path} element={<Page />} />;
 });
 
-interface AppProps {
-  i18nProvider: I18nProvider;
-  signInError: unknown;
-}
-
-export function App({ i18nProvider, signInError }: AppProps): ReactElement {
+export function App({ i18nProvider }: { i18nProvider: I18nProvider }): ReactElement {
   return (
     <CacheProvider value={styleCache}>
       <AdminContext
@@ -44,7 +39,7 @@ export function App({ i18nProvider, signInError }: AppProps): ReactElement {
         darkTheme={darkTheme}
       >
         <CssBaseline enableColorScheme />
-        <Gate signInError={signInError}>
+        <Gate>
           <Layout>
             <Routes>
               {pages}

@@ -10,19 +10,10 @@ import { EmptyState } from '../kit/empty-state';
 import { Spinner } from '../kit/spinner';
 import { describeFailure } from '../kit/describe-failure';
 
-interface GateProps {
-  signInError: unknown;
-  children: ReactNode;
-}
-
 /** Lets a signed-in admin through, sends others to sign in, and says why when neither works. */
-export function Gate({ signInError, children }: GateProps): ReactElement {
+export function Gate({ children }: { children: ReactNode }): ReactElement {
   const t = useText();
-  const { data, error } = useQuery({
-    queryKey: ['workplace'],
-    queryFn: readWorkplace,
-    enabled: !signInError,
-  });
+  const { data, error } = useQuery({ queryKey: ['workplace'], queryFn: readWorkplace });
   const { mutate: leave, error: leaveError } = useMutation({ mutationFn: signIn });
   // Once pages are shown, an ended session is only reported: leaving would lose what was typed.
   const signedOut = !data && error instanceof ApiError && error.problem.code === SIGNED_OUT;
@@ -31,7 +22,7 @@ export function Gate({ signInError, children }: GateProps): ReactElement {
   }, [signedOut, leave]);
 
   if (data) return <WorkplaceContext value={data}>{children}</WorkplaceContext>;
-  const failure = signInError ?? leaveError ?? (signedOut ? null : error);
+  const failure = leaveError ?? (signedOut ? null : error);
   if (!failure) return <Spinner />;
   const refused = failure instanceof ApiError && failure.refused;
   return (

@@ -43,13 +43,22 @@ function surfaces(look: Tokens): Components {
   };
 }
 
-function controls(look: Tokens): Components {
+function controls(look: Tokens, lineHeight: number): Components {
+  // Nastaliq stands high on its line, and would rise out of a pill.
+  const top = lineHeight > 2 ? 5 : 0;
   return {
     MuiButton: {
       defaultProps: { disableElevation: true },
       styleOverrides: {
-        root: { borderRadius: PILL_RADIUS, minHeight: 40, padding: '0 16px', whiteSpace: 'nowrap' },
-        sizeSmall: { minHeight: 34, padding: '0 12px' },
+        root: {
+          borderRadius: PILL_RADIUS,
+          minHeight: 40,
+          padding: `${top}px 16px 0`,
+          whiteSpace: 'nowrap',
+        },
+        sizeSmall: { minHeight: 34, padding: `${top}px 12px 0` },
+        contained: { minWidth: 96 },
+        startIcon: { marginTop: -top },
       },
     },
     MuiButtonBase: {
@@ -92,11 +101,13 @@ function fields(look: Tokens, lineHeight: number): Components {
     MuiOutlinedInput: {
       styleOverrides: {
         root: { borderRadius: TILE_RADIUS, backgroundColor: look.glaze, lineHeight },
-        input: { height: 'auto', minHeight: '1.5em' },
+        // Each text runs in its own direction, but all start at the page's side.
+        input: { height: 'auto', textAlign: 'left', unicodeBidi: 'plaintext' },
         notchedOutline: { top: 0, borderColor: look.line, '& legend': { display: 'none' } },
       },
     },
-    MuiFormHelperText: { styleOverrides: { root: { marginInline: 4 } } },
+    MuiSelect: { styleOverrides: { select: { minHeight: 0 } } },
+    MuiFormHelperText: { styleOverrides: { root: { margin: '2px 4px 4px' } } },
   };
 }
 
@@ -127,7 +138,7 @@ function tables(look: Tokens, lineHeight: number): Components {
 export function componentStyles(look: Tokens, lineHeight: number): Components {
   return {
     ...surfaces(look),
-    ...controls(look),
+    ...controls(look, lineHeight),
     ...fields(look, lineHeight),
     ...tables(look, lineHeight),
   };

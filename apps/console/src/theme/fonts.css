@@ -17,6 +17,8 @@
 
 @font-face {
   font-family: 'Noto Nastaliq Urdu';
+  /* It is drawn much larger than Latin text of the same size. */
+  size-adjust: 92%;
   font-weight: 400 700;
   font-display: swap;
   src: url('@fontsource-variable/noto-nastaliq-urdu/files/noto-nastaliq-urdu-arabic-wght-normal.woff2');

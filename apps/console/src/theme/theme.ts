@@ -13,7 +13,7 @@ interface Script {
 
 const SCRIPTS: Record<Locale, Script> = {
   en: { fontFamily: 'Nunito, "Noto Naskh Arabic", sans-serif', lineHeight: 1.4, bodyWeight: 600 },
-  ur: { fontFamily: 'Nunito, "Noto Nastaliq Urdu", serif', lineHeight: 2.1, bodyWeight: 500 },
+  ur: { fontFamily: 'Nunito, "Noto Nastaliq Urdu", serif', lineHeight: 2.25, bodyWeight: 500 },
   ar: { fontFamily: 'Nunito, "Noto Naskh Arabic", serif', lineHeight: 1.6, bodyWeight: 500 },
 };
 

@@ -18,7 +18,12 @@ export default function LabelList(): ReactElement {
     <>
       <WordsInput source="name" label={t('kit.name')} isRequired autoFocus />
       {hasSymbol && (
-        <WordsInput source="symbol" label={t('labels.symbol')} hint={t('labels.symbolHint')} />
+        <WordsInput
+          source="symbol"
+          kind="word"
+          label={t('labels.symbol')}
+          hint={t('labels.symbolHint')}
+        />
       )}
     </>
   );

@@ -17,7 +17,7 @@ const PriceInput = styled('input')(({ theme: { palette } }) => ({
   font: 'inherit',
   fontWeight: 800,
   lineHeight: 1.4,
-  textAlign: 'end',
+  textAlign: 'right',
   '&:placeholder-shown': { background: 'none' },
   '&::placeholder': { color: palette.look.inkSoft, fontWeight: 400, opacity: 1 },
   '&:focus': { outline: `2px solid ${palette.look.cobalt}` },

@@ -1,6 +1,7 @@
 import { LIMITS, type EditableFields } from '@fob/domain';
 import Button from '@mui/material/Button';
 import type { ReactElement } from 'react';
+import { minValue } from 'react-admin';
 import { Link } from 'react-router-dom';
 import {
   CommandForm,
@@ -90,12 +91,17 @@ function PacksSection(): ReactElement {
       >
         {(path) => (
           <>
-            <WordsInput source={path('name')} label={t('products.packName')} isRequired />
+            <WordsInput
+              source={path('name')}
+              kind="word"
+              label={t('products.packName')}
+              isRequired
+            />
             <CountInput
               source={path('factor')}
               label={t('products.packFactor')}
               isRequired
-              positive
+              validate={minValue(2)}
             />
             <MoneyInput source={path('priceMinor')} label={t('products.packPrice')} isRequired />
             <WordsInput source={path('barcode')} kind="code" label={t('products.packBarcode')} />
