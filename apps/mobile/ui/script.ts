@@ -9,7 +9,7 @@ const HAS_LATIN_OR_ISOLATE = /[A-Za-z\u2068]/;
 const OPENS_IN_ARABIC = new RegExp(`^[^A-Za-z\\u2068]*[${ARABIC}]`);
 const URDU_LETTERS = /[ٹڈڑںھہےکیگچپژ]/;
 // A run takes the spaces beside it, since Nastaliq's own are too narrow to set a figure off.
-const LATIN_RUN = /([ \u2068]*[A-Za-z0-9·/][ -~·\u00A0\u2068\u2069]*)/;
+const LATIN_RUN = /([ \u2068]*[A-Za-z0-9|/][ -~·\u00A0\u2068\u2069]*)/;
 
 /** The script that sets a text's typeface. In English, its letters tell Urdu from Arabic. */
 export function scriptOf(text: string, locale: Locale): Script {
@@ -33,9 +33,10 @@ export function directionMark(text: string, rtl: boolean): string {
   return HAS_LATIN_OR_ISOLATE.test(text) ? '\u200E' : '';
 }
 
-/** Joins the parts that there are with a dot, so that no part's direction reorders its neighbour. */
+/** Joins the parts that there are, so that no part's direction reorders its neighbour. */
 export function joinParts(...parts: (string | undefined)[]): string {
   const present = parts.filter((part): part is string => !!part);
   const mixed = present.length > 1 && present.some((part) => HAS_ARABIC.test(part));
-  return present.map((part) => (mixed ? `\u2068${part}\u2069` : part)).join(' · ');
+  // Beside Arabic figures a dot would read as their zero.
+  return mixed ? present.map((part) => `\u2068${part}\u2069`).join(' | ') : present.join(' · ');
 }

@@ -37,7 +37,8 @@ export function Stepper({
 
   function type(text: string): void {
     const parsed = parseDecimal(/^[.٫]?$/.test(text) ? '0' : text, QUANTITY_DECIMALS);
-    const value = parsed.ok ? parsed.value : -1;
+    const unread = !parsed.ok && parsed.problem === 'tooLarge' ? Infinity : -1;
+    const value = parsed.ok ? parsed.value : unread;
     const refused = value < 0 || value > maxMilli;
     // Not the last readable prefix: a barcode scanned into this field must not become a quantity.
     const next = refused ? beforeTyping.current : value;

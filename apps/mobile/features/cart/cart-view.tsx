@@ -82,7 +82,7 @@ export function CartView({ cart, params, searching, onScan }: CartViewProps): Re
   return (
     <Screen
       title={cart.book.customer.name}
-      subtitle={t(amending ? 'cart.amending' : 'cart.title')}
+      subtitle={amending ? t('cart.amending') : undefined}
       body="fill"
       footer={
         <CartFooter cart={cart} params={params} onReview={reviewing ? undefined : () => review()} />

@@ -44,5 +44,5 @@ export default {
   packOf: '{{name}} ({{factor}} وحدة)',
   unknownProduct: 'صنف غير موجود في القائمة',
   rate: '{{price}} / {{unit}}',
-  percent: '{{percent}}٪',
+  percent: '\u200F{{percent}}٪',
 } satisfies Arabic<typeof en>;

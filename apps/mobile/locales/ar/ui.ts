@@ -28,7 +28,7 @@ export default {
     keep: 'متابعة التعديل',
   },
   work: { pending: 'قيد الإرسال', held: 'لدى المكتب', failed: 'لم يُرسل', rejected: 'مرفوض' },
-  balance: { owes: 'مستحق عليه', inCredit: 'رصيد له', settled: 'لا مستحقات' },
+  balance: { owes: 'مدين', inCredit: 'دائن', settled: 'لا مستحقات' },
   stepper: {
     more: 'زيادة واحد: {{name}}',
     fewer: 'إنقاص واحد: {{name}}',
