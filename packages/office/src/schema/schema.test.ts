@@ -16,7 +16,7 @@ function creating(table: string, then = 'select 1'): Migration {
 // The schema is generated from the protocol's tables. Once released, a change needs a migration.
 it.each(['sqlite', 'postgres'] as const)('keeps the stored format on %s', async (engine) => {
   await expect(`${schemaDdl(engine).join(';\n')};\n`).toMatchFileSnapshot(
-    `./snapshots/${engine}.sql`,
+    `./snapshots/${engine}.sql.snap`,
   );
 });
 
