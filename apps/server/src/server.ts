@@ -29,7 +29,11 @@ export async function startServer(storage: Storage, settings: Settings): Promise
     const advice = LISTEN_ADVICE[error.code ?? ''];
     throw advice ? new UsageError(`Cannot listen on ${host}:${port}. ${advice}`) : error;
   });
-  await services.provider();
+  await services.provider().catch(async (error: unknown) => {
+    // Left listening, the process would neither serve nor end.
+    await app.close();
+    throw error;
+  });
   const stopJobs = startDailyJobs(services, app.log);
   return {
     ...built,
