@@ -1,5 +1,7 @@
 import { isIP } from 'node:net';
 import { networkInterfaces } from 'node:os';
+import type { onRequestHookHandler } from 'fastify';
+import { Problem } from './http/problem';
 import { isLoopback, type Settings } from './settings';
 import { UsageError } from './usage-error';
 
@@ -33,3 +35,10 @@ export function requireSafeTransport(settings: Settings): void {
     throw new UsageError(`PUBLIC_URL must start with https://, and ${url.origin} does not.`);
   }
 }
+
+/** Behind a TLS proxy, turns away whoever has gone round it. Health probes may. */
+export const refusePlainHttp: onRequestHookHandler = (request, _reply, done) => {
+  const { protocol, socket, url } = request;
+  if (protocol === 'https' || isLoopback(socket.remoteAddress ?? '') || url === '/health') done();
+  else done(new Problem(403, 'https_required', 'Use the server’s https address.'));
+};

@@ -70,7 +70,10 @@ function tls({ TLS_CERT, TLS_KEY }: Environment): Settings['tls'] {
 
 const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
-function trustedProxies({ TRUST_PROXY }: Environment): string[] {
+function trustedProxies({ TRUST_PROXY, PUBLIC_URL, TLS_CERT, HOST }: Environment): string[] {
+  // An https address in front of plain http on loopback can only be a proxy on this machine.
+  const localProxy = PUBLIC_URL?.startsWith('https:') && !TLS_CERT && (!HOST || isLoopback(HOST));
+  if (!TRUST_PROXY && localProxy) return ['loopback'];
   const ranges = (TRUST_PROXY ?? '').split(/[\s,]+/).filter(Boolean);
   const unknown = ranges.find(
     (range) => !NAMED_RANGES.includes(range) && !isIP(range.replace(/\/\d+$/, '')),

@@ -1,4 +1,4 @@
-import { COMMAND_KINDS, describeReason, type Reason } from '@fob/domain';
+import { COMMAND_KINDS } from '@fob/domain';
 import { type AllOrNone, directCommand, executeAll, readFacts, settle } from '@fob/office';
 import {
   type CommandsResponse,
@@ -10,7 +10,7 @@ import {
 } from '@fob/protocol';
 import { Type } from '@sinclair/typebox';
 import type { Api, Services } from '../http/api';
-import { Problem } from '../http/problem';
+import { idConflict, refusal } from '../http/problem';
 
 const { Closed, OneOf, OwnId } = Wire;
 const tags = ['Back office'];
@@ -34,20 +34,15 @@ const Settlement = Closed({
   note: Type.Optional(Wire.Note),
 });
 
-function refusal({ code, ...details }: Reason, index?: number): Problem {
-  const detail = `${describeReason({ code, ...details }, 'en')}.`;
-  return new Problem(422, code, detail, { ...details, index });
-}
-
 function verdictsOf(result: AllOrNone): CommandsResponse {
   if (result.ok) {
     return { verdicts: result.outcomes.flatMap((one) => (one.conflict ? [] : [one.verdict])) };
   }
   const { outcome, index } = result;
   if (!outcome.conflict && outcome.verdict.status !== 'accepted') {
-    throw refusal(outcome.verdict.reason, index);
+    throw refusal(outcome.verdict.reason, { index });
   }
-  throw new Problem(409, 'conflict', 'This id was already used with other content.', { index });
+  throw idConflict({ index });
 }
 
 export function writeRoutes(app: Api, { office }: Services): void {

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import compress from '@fastify/compress';
 import Fastify, { type FastifyServerOptions, LogController } from 'fastify';
 import type Provider from 'oidc-provider';
-import { publicAddress } from '../public-address';
+import { publicAddress, refusePlainHttp } from '../public-address';
 import type { Settings } from '../settings';
 import { loadSecrets } from '../sign-in/secrets';
 import { signInDb } from '../sign-in/tables';
@@ -86,7 +86,9 @@ export async function buildApp(
   app.setNotFoundHandler(() => {
     throw new Problem(404, 'not_found', 'There is nothing at this address.');
   });
-  app.addHook('onRequest', baseHeaders(publicAddress(settings).startsWith('https:')));
+  const overTls = publicAddress(settings).startsWith('https:');
+  app.addHook('onRequest', baseHeaders(overTls));
+  if (overTls && !settings.tls) app.addHook('onRequest', refusePlainHttp);
   app.addHook('onRequest', refuseNulInUrl);
   app.addHook('onResponse', (request, reply, done) => {
     services.metrics.noteResponse(request, reply);

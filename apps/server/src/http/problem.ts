@@ -61,9 +61,10 @@ export function refusal(reason: Reason, extensions: Record<string, unknown> = {}
   });
 }
 
-export function idConflict(): Problem {
+export function idConflict(extensions: Record<string, unknown> = {}): Problem {
   return new Problem(409, 'id_conflict', 'This id was already sent with other content.', {
     field: 'id',
+    ...extensions,
   });
 }
 
@@ -97,7 +98,8 @@ export function replyWithProblem(
 ): void {
   const problem = toProblem(error, request);
   if (problem.status === 401) reply.header('www-authenticate', bearerChallenge(problem));
-  reply.removeHeader('content-disposition');
+  // The route may have set these for the file that it meant to send.
+  reply.removeHeader('content-disposition').header('cache-control', 'no-store');
   void reply.code(problem.status).type(PROBLEM_TYPE).send(JSON.stringify(problem.toDocument()));
 }
 

@@ -1,5 +1,5 @@
 import type { EpochMs, Id, Role } from '@fob/domain';
-import { type Actor, type Office, run, statementFor } from '@fob/office';
+import { type Actor, type HeadRow, type Office, run, statementFor } from '@fob/office';
 import { ACCOUNT_INACTIVE } from '@fob/protocol';
 import { createLocalJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { LRUCache } from 'lru-cache';
@@ -14,6 +14,8 @@ export const API_AUDIENCE = 'urn:field-order-booking';
 /** Who made a request, as the database says now and not as the token once said. */
 export interface Caller extends Actor, UserKey {
   sessionId: Id;
+  /** Read along with the session, so that an idle sync costs one query. */
+  head: HeadRow;
 }
 
 interface Credential extends SessionKey {
@@ -21,14 +23,16 @@ interface Credential extends SessionKey {
   expiresAt: EpochMs | null;
 }
 
-type Standing = Pick<SessionRow, 'userId' | 'secretHash' | 'expiresAt' | 'usedAt'> & {
-  role: Role;
-  active: number;
-};
+type Standing = Pick<SessionRow, 'userId' | 'secretHash' | 'expiresAt' | 'usedAt'> &
+  HeadRow & {
+    role: Role;
+    active: number;
+  };
 
 const STANDING = statementFor(`
-  select s."userId", s."secretHash", s."expiresAt", s."usedAt", u."role", u."active"
+  select s."userId", s."secretHash", s."expiresAt", s."usedAt", u."role", u."active", h.*
   from "sessions" s join "users" u on u."companyId" = s."companyId" and u."id" = s."userId"
+    join "heads" h on h."companyId" = s."companyId"
   where s."companyId" = ? and s."id" = ?`);
 
 const REMEMBERED_TOKENS = 50_000;
@@ -71,7 +75,7 @@ export class BearerCheck {
       await noteUse(signInDb(this.office), credential, null);
     }
     const { userId, role } = standing;
-    return { companyId, id: userId, userId, role, sessionId };
+    return { companyId, id: userId, userId, role, sessionId, head: standing };
   }
 
   private async readCredential(authorization = ''): Promise<Credential> {

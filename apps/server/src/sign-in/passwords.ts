@@ -27,8 +27,17 @@ function typedAlike(password: string): string {
   return password.normalize('NFKC');
 }
 
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/** Hashing shares four threads with compression, so a flood of sign-ins may take only one of them. */
+function inLine<T>(hashing: () => Promise<T>): Promise<T> {
+  const result = lastInLine.then(hashing);
+  lastInLine = result.catch(() => undefined);
+  return result;
+}
+
 export function hashPassword(password: string): Promise<string> {
-  return hash(typedAlike(password), ARGON2);
+  return inLine(() => hash(typedAlike(password), ARGON2));
 }
 
 /** Whoever knew the old password, or held a link to set one, is shut out. Tokens stay. */
@@ -74,7 +83,9 @@ export async function accountOpenedBy(
 ): Promise<Account | undefined> {
   const account = await accountByEmail(office, email);
   const passwordHash = account && (await passwordHashOf(signInDb(office), account));
-  if (passwordHash) return (await verify(passwordHash, typedAlike(password))) ? account : undefined;
+  if (passwordHash) {
+    return (await inLine(() => verify(passwordHash, typedAlike(password)))) ? account : undefined;
+  }
   // An unknown email must take as long as a known one.
   await hashPassword(password);
   return undefined;

@@ -1,6 +1,7 @@
 import { SIGN_IN_PATHS } from '@fob/protocol';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Api, Services } from '../http/api';
+import { Problem } from '../http/problem';
 
 const ENDPOINTS = [
   ['GET', '/.well-known/openid-configuration'],
@@ -11,6 +12,9 @@ const ENDPOINTS = [
   ['POST', SIGN_IN_PATHS.revocation],
 ] as const;
 
+/** An authorization request is stored before anyone has signed in. */
+const MAX_URL_CHARS = 2000;
+
 /** The OpenID Connect endpoints, which oidc-provider answers itself. */
 export function providerRoutes(app: Api, { provider, publicUrl }: Services): void {
   app.removeAllContentTypeParsers();
@@ -18,6 +22,13 @@ export function providerRoutes(app: Api, { provider, publicUrl }: Services): voi
 
   /** The provider builds its links from these headers, so a client must have no say in them. */
   async function handOver(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+    if (request.url.length > MAX_URL_CHARS) {
+      throw new Problem(
+        414,
+        'bad_request',
+        `The address may have at most ${MAX_URL_CHARS} characters.`,
+      );
+    }
     const { host, protocol } = new URL(publicUrl());
     request.raw.headers['x-forwarded-host'] = host;
     request.raw.headers['x-forwarded-proto'] = protocol.replace(':', '');

@@ -91,6 +91,8 @@ function stepStore(db: SignInDb, model: string, whenUsedTwice: () => Error): Ada
   return {
     ...KEEPS_NOTHING,
     async upsert(id, payload, lifeSeconds) {
+      // Anyone can start a sign-in, so these do not wait for the daily sweep.
+      await db.deleteFrom('signInSteps').where('expiresAt', '<', Date.now()).execute();
       const row = {
         payload: JSON.stringify({ ...payload, jti: undefined }),
         expiresAt: Date.now() + lifeSeconds * 1000,

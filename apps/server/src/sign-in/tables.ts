@@ -75,9 +75,10 @@ export const SIGN_IN_LAYOUTS: { [T in keyof SignInTables]: Layout<SignInTables[T
 };
 
 export function migrateSignIn({ db, engine }: Office): Promise<void> {
-  return migrate(
-    db,
-    { '001-sign-in': { up: (trx) => createTables(trx, engine, SIGN_IN_LAYOUTS) } },
-    'signInMigrations',
-  );
+  async function up(trx: Kysely<unknown>): Promise<void> {
+    await createTables(trx, engine, SIGN_IN_LAYOUTS);
+    await trx.schema.createIndex('signInSteps_age').on('signInSteps').column('expiresAt').execute();
+    await trx.schema.createIndex('signInTries_age').on('signInTries').column('lastAt').execute();
+  }
+  return migrate(db, { '001-sign-in': { up } }, 'signInMigrations');
 }

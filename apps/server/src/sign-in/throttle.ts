@@ -6,7 +6,7 @@ import type { SignInDb } from './tables';
 const FREE_TRIES = 10;
 /** Each wrong try past the free ones adds this much to the wait. */
 const WAIT_STEP_MS = 30_000;
-export const TRIES_KEPT_MS = 15 * 60_000;
+const TRIES_KEPT_MS = 15 * 60_000;
 
 /** Past this many wrong tries at one email, or from one address, each guesser gets a single one. */
 const SUSPECT_TRIES = 100;
@@ -49,17 +49,11 @@ async function countTry(
         .column('key')
         .doUpdateSet((eb) => ({
           lastAt: now,
-          tries: eb
-            .case()
-            .when('signInTries.lastAt', '<=', now - TRIES_KEPT_MS)
-            .then(sql.lit(1))
-            .else(eb('signInTries.tries', '+', 1))
-            .end(),
+          tries: eb('signInTries.tries', '+', 1),
         }))
         .where((eb) =>
           eb.or([
             eb('signInTries.tries', '<', freeTries),
-            eb('signInTries.lastAt', '<=', now - TRIES_KEPT_MS),
             sql<boolean>`${eb.ref('signInTries.lastAt')} + (${eb.ref('signInTries.tries')} - ${freeTries} + 1) * ${WAIT_STEP_MS} <= ${now}`,
           ]),
         ),
@@ -76,13 +70,16 @@ async function freeTriesOf(db: SignInDb, guesser: Guesser): Promise<number> {
     .select('key')
     .where('key', 'in', tallyKeys(guesser))
     .where('tries', '>=', SUSPECT_TRIES)
-    .where('lastAt', '>', Date.now() - TRIES_KEPT_MS)
     .executeTakeFirst();
   return suspect ? 1 : FREE_TRIES;
 }
 
 /** Takes a try before the password is looked at. Returns the wait, or 0 when it may go ahead. */
 export async function takeTry(db: SignInDb, guesser: Guesser): Promise<number> {
+  await db
+    .deleteFrom('signInTries')
+    .where('lastAt', '<=', Date.now() - TRIES_KEPT_MS)
+    .execute();
   const key = pairKey(guesser);
   const freeTries = await freeTriesOf(db, guesser);
   if (await countTry(db, { key, emailHash: emailHash(guesser.email) }, freeTries)) return 0;

@@ -47,7 +47,7 @@ export async function openStorage(settings: Settings): Promise<Storage> {
     database = openDatabase(settings);
     const office = await openOffice({
       ...database,
-      now: Date.now,
+      now: () => Date.now(),
       randomBytes,
       checkCommand: compiledCommandCheck,
       onError: reportToStderr,

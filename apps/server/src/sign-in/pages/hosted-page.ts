@@ -7,6 +7,7 @@ export const HOSTED_PAGE = {
   config: { access: 'public', limitByAddress: true },
   schema: { hide: true },
   bodyLimit: 16 * 1024,
+  decompress: false,
 } as const;
 
 /** Any text passes, so that what is wrong with it can be said on the page, beside its field. */

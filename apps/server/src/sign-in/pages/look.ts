@@ -68,6 +68,12 @@ input, select {
   width: 100%; height: 52px; padding: 0 16px; border: 1px solid var(--ink-soft); border-radius: 14px;
   background: var(--glaze); color: inherit;
 }
+select {
+  appearance: none; background-repeat: no-repeat; background-size: 6px 6px;
+  background-image: linear-gradient(45deg, transparent 50%, currentColor 50%), linear-gradient(135deg, currentColor 50%, transparent 50%);
+  background-position: right 22px center, right 16px center;
+}
+[dir='rtl'] select { background-position: left 16px center, left 22px center; }
 input[aria-invalid='true'] { border: 2px solid var(--owes); }
 input[readonly] { border-color: var(--line); background: none; }
 :focus-visible { outline: 3px solid var(--cobalt); outline-offset: 1px; }
@@ -79,6 +85,8 @@ input[readonly] { border-color: var(--line); background: none; }
   background: var(--cobalt); color: var(--on-cobalt); font-size: 1.125rem; font-weight: 800; text-decoration: none; cursor: pointer;
 }
 .action + .action { background: none; color: var(--cobalt); }
+.action:lang(ur) { padding-top: 12px; }
+h1:lang(ur) { padding-top: 12px; }
 .action:active { opacity: 0.8; }
 .alert { padding: 12px 16px; border-radius: 14px; background: var(--owes-ground); }
 .alert, .fault { color: var(--owes); }
