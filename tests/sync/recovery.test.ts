@@ -176,6 +176,27 @@ describe('old history', () => {
     ]);
   });
 
+  it('counts an old cheque once while its void is still unsent', async () => {
+    const field = await Field.open();
+    const phone = await field.phone();
+    const cheque = await phone.act('payment.receive', {
+      customerId: 'karim',
+      amountMinor: 700,
+      method: 'cheque',
+    });
+    await phone.sync();
+    field.clock.skip(150 * DAY_MS);
+    await maintain(field.office, field.fx.companyId);
+    await phone.attempt(async (send) => {
+      phone.link = OFFLINE;
+      await phone.act('payment.void', { entryId: cheque.id, reason: 'Torn' });
+      return send();
+    });
+    expect(await phone.balance('karim')).toBe(-700);
+    await phone.sync();
+    expect(await phone.balance('karim')).toBe(0);
+  });
+
   it('is fetched for a statement or a report, with unsent work added', async () => {
     const { phone } = await afterFiveMonths();
     await phone.pay('karim', 1000);
@@ -257,6 +278,43 @@ describe('restores', () => {
     await restore();
     await phone.sync();
     expect((await phone.book('karim', { salt: 1 })).payload.number).not.toBe(first.payload.number);
+  });
+
+  it('does not take a verdict in a staged page for that of work queued since', async () => {
+    const field = await Field.open({ pageChars: 1 });
+    const phone = await field.phone();
+    const restore = await backUp(phone);
+    await phone.book('karim', { salt: 1 }, 'cart-1');
+    await phone.sync();
+    await restore();
+    await phone.attempt(cutAfter(1));
+    await phone.book('karim', { tea: 2 }, 'cart-1');
+    await phone.sync();
+    expect(await phone.device.read(queries.notices())).toMatchObject([{ state: 'conflict' }]);
+  });
+
+  it('hears of a command that was held and released by the same first request', async () => {
+    const field = await Field.open();
+    const { fx } = field;
+    const payment = fx.command('payment.receive', {
+      customerId: 'new',
+      amountMinor: 100,
+      method: 'cash',
+    });
+    const shop = {
+      name: 'New',
+      phone: '',
+      area: '',
+      routeId: 'north',
+      priceGroupId: null,
+      openingMinor: 0,
+    };
+    const verdicts = await fx.send(
+      fx.booker,
+      payment,
+      fx.command('customer.add', { customerId: 'new', ...shop }),
+    );
+    expect(verdicts).toEqual([{ status: 'accepted' }, { status: 'accepted' }]);
   });
 
   it('shows other work under a used id as a conflict, and then the office’s books', async () => {

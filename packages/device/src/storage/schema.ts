@@ -1,4 +1,5 @@
-import type { CommandKind, Day, EpochMs, Id, TableName } from '@fob/domain';
+import { COMMAND_KINDS, type CommandKind, type Day, type EpochMs, type Id } from '@fob/domain';
+import { ruleOf, type TableName } from '@fob/domain';
 import { type Stored, TABLE_NAMES, TABLES } from '@fob/protocol';
 import type { Generated, Kysely } from 'kysely';
 
@@ -18,7 +19,7 @@ export interface PhoneRow {
   paging: number;
   /** The last command that the download under way has an answer for. */
   sentThroughSeq: number;
-  /** The last command that must be answered before that download may be published. */
+  /** After starting over, the last command that must be answered before anything is published. */
   awaitedSeq: number;
   prefix: string | null;
   needsPrefix: number;
@@ -34,6 +35,11 @@ export type CommandState = 'queued' | 'held' | 'conflict' | 'accepted' | 'reject
 
 /** In SQL: a command that the office has not settled, whose local effects stand in for its own. */
 export const IS_OPEN = `state in ('queued', 'held')`;
+
+const SELF_CONTAINED = COMMAND_KINDS.filter((kind) => ruleOf({ kind }).selfContained);
+
+/** In SQL: an unanswered command whose rows are its own, and stand whatever else changes. */
+export const STANDS = `(state = 'queued' and kind in ('${SELF_CONTAINED.join(`', '`)}'))`;
 
 /** In SQL: a command that the user must be told of. */
 export const IS_NOTICE = `(state in ('rejected', 'conflict') and not dismissed)`;

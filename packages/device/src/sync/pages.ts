@@ -3,6 +3,7 @@ import { applyChanges, clearTable } from '../storage/records';
 import { type Db, PHONE_TABLES } from '../storage/schema';
 
 export type Answers = Pick<SyncResponse, 'verdicts' | 'reload'>;
+export type StagedPage = Answers & { seq: number };
 export type Page = Answers & Pick<SyncResponse, 'changes'>;
 
 export async function applyPage(
@@ -24,7 +25,7 @@ export async function stagePage(db: Db, { verdicts, reload, changes }: Page): Pr
 }
 
 /** The pages on disk, oldest first, without their rows. */
-export async function stagedAnswers(db: Db): Promise<(Answers & { seq: number })[]> {
+export async function stagedAnswers(db: Db): Promise<StagedPage[]> {
   const pages = await db
     .selectFrom('stagedPages')
     .select(['seq', 'answers'])
@@ -34,10 +35,7 @@ export async function stagedAnswers(db: Db): Promise<(Answers & { seq: number })
 }
 
 /** Moves a page from the stage into the books. Only one page is in memory at a time. */
-export async function applyStagedPage(
-  db: Db,
-  { seq, reload }: Answers & { seq: number },
-): Promise<void> {
+export async function applyStagedPage(db: Db, { seq, reload }: StagedPage): Promise<void> {
   const { changes } = await db
     .selectFrom('stagedPages')
     .select('changes')

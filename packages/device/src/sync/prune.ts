@@ -1,7 +1,7 @@
 import { addDays, type Day, type EpochMs } from '@fob/domain';
 import { sql } from 'kysely';
 import { DAY_MS } from '../clock';
-import type { Db } from '../storage/schema';
+import { type Db, STANDS } from '../storage/schema';
 import { rowsOf } from '../storage/statement';
 
 /** Settled commands are kept this long, to be sent again if the server is restored. */
@@ -10,8 +10,9 @@ export const KEEP_COMMANDS_DAYS = 45;
 /** `historyFrom` moves a month at a time, so it may run this far ahead of the days that passed. */
 const HISTORY_STEP_DAYS = 31;
 
+/** The other open commands have no rows at this point: they are worked out again afterwards. */
 const NOT_UNSENT = `id not in (
-  select entry.value ->> 1 from outbox, json_each(outbox.undo) as entry where state = 'queued')`;
+  select entry.value ->> 1 from outbox, json_each(outbox.undo) as entry where ${STANDS})`;
 
 const UNPAID_INVOICES = `(
   select item.value ->> 'invoiceId' from broughtForward, json_each(openItems) as item

@@ -4,23 +4,16 @@ import {
   type EpochMs,
   type Id,
   keepsLocalEffects,
-  ruleOf,
   type Verdict,
 } from '@fob/domain';
-import { COMMAND_KINDS } from '@fob/domain';
 import { RowChanges, type Undo } from '../outbox/local-effects';
 import { replay } from '../outbox/replay';
 import { LIST, rowsOf } from '../storage/statement';
 import { updatePhone } from '../storage/phone';
 import { applyChanges, readCompany } from '../storage/records';
-import { type Db, IS_OPEN, type OutboxRow, type PhoneRow } from '../storage/schema';
-import { type Answers, applyPage, applyStagedPage, type Page, stagedAnswers } from './pages';
+import { type Db, IS_OPEN, STANDS, type OutboxRow, type PhoneRow } from '../storage/schema';
+import { type Answers, applyPage, applyStagedPage, type Page, type StagedPage } from './pages';
 import { dropBroughtForward, dropHistory, dropSettledCommands } from './prune';
-
-const SELF_CONTAINED = COMMAND_KINDS.filter((kind) => ruleOf({ kind }).selfContained);
-
-/** A command whose local rows need not be worked out again, whatever else changes. */
-const STANDS = `(state = 'queued' and kind in ('${SELF_CONTAINED.join(`', '`)}'))`;
 
 /** What a whole download says of the phone's commands. A later page overrules an earlier one. */
 class Outcomes {
@@ -78,13 +71,14 @@ async function storeOutcomes(
     JSON.stringify(verdict),
   ]);
   if (rows.length === 0) return;
+  // The plus keeps SQLite off the index of states, by which it would scan the queue for each answer.
   await rowsOf(
     db,
     `update outbox
     set state = answer.value ->> 1, verdict = answer.value ->> 2, undo = null,
       settledAt = ?, settledUnder = ?
     from jsonb_each(?) as answer
-    where outbox.id = answer.value ->> 0 and ${IS_OPEN}`,
+    where outbox.id = answer.value ->> 0 and +${IS_OPEN}`,
     now,
     historyFrom,
     JSON.stringify(rows),
@@ -111,8 +105,13 @@ async function replayOpen(db: Db, userId: Id, fromSeq: number): Promise<void> {
  * Makes a finished download the phone's books, inside the caller's transaction: the office's rows,
  * with the effects of the commands that it has not settled worked out again on top of them.
  */
-export async function publish(db: Db, phone: PhoneRow, last: Page, now: EpochMs): Promise<void> {
-  const staged = phone.stagedCursor === null ? [] : await stagedAnswers(db);
+export async function publish(
+  db: Db,
+  phone: PhoneRow,
+  staged: StagedPage[],
+  last: Page,
+  now: EpochMs,
+): Promise<void> {
   const outcomes = new Outcomes([...staged, last]);
   const news = last.changes.length + outcomes.verdicts.size > 0 || outcomes.reloaded;
   if (!news && phone.stagedCursor === null) return;

@@ -5,7 +5,7 @@ import { NO_DOWNLOAD, readPhone, updatePhone } from '../storage/phone';
 import { LIST, listOf, rowsOf } from '../storage/statement';
 import type { Db } from '../storage/schema';
 import type { Trip } from './exchange';
-import { applyPage, type Page, stagePage } from './pages';
+import { type Answers, applyPage, type Page, stagedAnswers, stagePage } from './pages';
 import { publish } from './publish';
 
 /** Takes in one reply, inside the caller's transaction. Returns whether the phone is up to date. */
@@ -26,8 +26,9 @@ export async function receive(
   const phone = await readPhone(db);
   await skipUsedNumbers(db, phone, reply.changes);
   const page: Page = trip.request.cursor === null ? { ...reply, reload: 'all' } : reply;
-  const awaitedSeq = Math.max(phone.awaitedSeq, await lastUnsentWithVerdict(db, trip, reply));
-  if (reply.more || trip.throughSeq < awaitedSeq) {
+  const ended = !reply.more && trip.throughSeq >= phone.awaitedSeq;
+  const staged = ended && phone.stagedCursor !== null ? await stagedAnswers(db) : [];
+  if (!ended || (await answersUnsent(db, trip, [...staged, page]))) {
     // Until the first download ends no screen reads the books, so it needs no second copy.
     await (phone.syncedAt === null ? applyPage(db, page) : stagePage(db, page));
     const paging = Number(reply.more);
@@ -35,12 +36,11 @@ export async function receive(
       stagedCursor: reply.cursor,
       paging,
       sentThroughSeq: trip.throughSeq,
-      awaitedSeq,
     });
     return false;
   }
 
-  await publish(db, phone, page, now);
+  await publish(db, phone, staged, page, now);
   await updatePhone(db, { ...NO_DOWNLOAD, cursor: reply.cursor, syncedAt: now });
   return true;
 }
@@ -60,11 +60,19 @@ function requireAnswers({ request }: Trip, { verdicts }: SyncResponse): void {
  * The feed gives verdicts by id alone. One for a command that this download has not carried may be
  * for other content under that id, which only sending the command can tell.
  */
-async function lastUnsentWithVerdict(db: Db, trip: Trip, reply: SyncResponse): Promise<number> {
-  const sent = new Set(trip.request.commands.map(({ id }) => id));
-  const others = reply.verdicts.map(([id]) => id).filter((id) => !sent.has(id));
-  if (others.length === 0) return 0;
-  return lastQueued(db, `id in ${LIST}`, JSON.stringify(others));
+async function answersUnsent(
+  db: Db,
+  { request, throughSeq }: Trip,
+  pages: Answers[],
+): Promise<boolean> {
+  const sent = new Set(request.commands.map(({ id }) => id));
+  const others = pages.flatMap(({ verdicts }) =>
+    verdicts.map(([id]) => id).filter((id) => !sent.has(id)),
+  );
+  return (
+    others.length > 0 &&
+    (await lastQueued(db, `id in ${LIST}`, JSON.stringify(others))) > throughSeq
+  );
 }
 
 /**

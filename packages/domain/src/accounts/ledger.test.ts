@@ -101,3 +101,15 @@ it('has ageing that adds up to the balance, wherever history is cut', () => {
     { seed: 3, numRuns: 1000 },
   );
 });
+
+it('settles a partly returned invoice with the void of its rest', () => {
+  const returned = entry('c', 'return', '2026-03-02', -100, { invoiceId: 'recent' });
+  const voided = entry('v', 'reversal', '2026-03-03', -200, {
+    invoiceId: 'recent',
+    reverses: 'recent',
+  });
+  expect(settle(EMPTY_ACCOUNT, [old, recent, returned, voided])).toMatchObject({
+    balanceMinor: 500,
+    openItems: [{ entryId: 'old', openMinor: 500 }],
+  });
+});

@@ -20,6 +20,8 @@ export interface Page {
 
 export interface PageRequest {
   cursor: Cursor | undefined;
+  /** The company's version before the request's commands ran. */
+  arrivedAt: number;
   /** The version of the rows that the phone has just made itself, or 0. */
   skip: number;
   /** A page ends with the chunk that takes its JSON past this length. */
@@ -98,8 +100,10 @@ function newPass(since: number, head: Head, reload: Reload | null, skip: number)
   return { since: from, until: head.version, reload, skip, step: '', after: [] };
 }
 
-function startOf({ cursor, skip }: PageRequest, head: Head, reload: Reload | null): Position {
-  if (!cursor) return newPass(head.version, head, reload, 0);
+function startOf(request: PageRequest, head: Head, reload: Reload | null): Position {
+  const { cursor, arrivedAt, skip } = request;
+  // A command that this request held may have been released already, and its verdict must follow.
+  if (!cursor) return newPass(arrivedAt, head, reload, 0);
   const { position } = cursor;
   if (!position) return newPass(cursor.version, head, reload, skip);
   if (!reload) return position;

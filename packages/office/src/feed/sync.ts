@@ -10,7 +10,7 @@ import type { Actor, Office } from '../office';
 import type { HeadRow } from '../schema/tables';
 import { writeCompany } from '../write-company';
 import { type Cursor, formatCursor, parseCursor } from './cursor';
-import { readPage } from './page';
+import { type PageRequest, readPage } from './page';
 import { type Contact, issuePrefix, noteContact } from './phones';
 
 const TOKEN_OF = statementFor(
@@ -58,10 +58,10 @@ async function upload(
 async function download(
   office: Office,
   actor: Actor,
-  cursor: Cursor | undefined,
+  start: Pick<PageRequest, 'cursor' | 'arrivedAt'>,
   { outcomes, skip }: Upload,
 ): Promise<SyncResponse> {
-  const request = { cursor, skip, pageChars: office.pageChars };
+  const request = { ...start, skip, pageChars: office.pageChars };
   const page = await readBooks(office, actor.companyId, (books) => readPage(books, actor, request));
   const given = outcomes.flatMap((one): [Id, Verdict][] =>
     one.conflict ? [] : [[one.id, one.verdict]],
@@ -107,6 +107,7 @@ export async function sync(
   if (recount) await refreshDayTotals(office, actor.companyId);
   const idle =
     cursor?.version === head.version && !cursor.position && !recount && !request.commands.length;
-  const response = idle ? nothingNew : await download(office, actor, cursor, uploaded);
+  const start = { cursor, arrivedAt: head.version };
+  const response = idle ? nothingNew : await download(office, actor, start, uploaded);
   return prefix ? { ...response, prefix } : response;
 }
