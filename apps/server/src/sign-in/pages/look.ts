@@ -85,7 +85,7 @@ input[readonly] { border-color: var(--line); background: none; }
   background: var(--cobalt); color: var(--on-cobalt); font-size: 1.125rem; font-weight: 800; text-decoration: none; cursor: pointer;
 }
 .action + .action { background: none; color: var(--cobalt); }
-.action:lang(ur) { padding-top: 12px; }
+.action:lang(ur) { padding-top: 18px; }
 h1:lang(ur) { padding-top: 12px; }
 .action:active { opacity: 0.8; }
 .alert { padding: 12px 16px; border-radius: 14px; background: var(--owes-ground); }
