@@ -24,6 +24,7 @@ export type FactSource = (need: Need) => Promise<{ id: Id }[]>;
 export const CASELESS_FIELDS: ReadonlySet<string> = new Set(['sku', 'code', 'email']);
 
 export function caselessKey(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
   return text.replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
 }
 

@@ -41,7 +41,7 @@ describeEachDatabase('importing products', (open) => {
   it('adds products and what they name, once', async () => {
     const fx = await company();
     const file =
-      'sku,name,price,tax,barcode,category,unit,active\n007,چائے,"1,250.50",17,036602301467,Drinks,Box,\n8,Cola,40,18%,,drinks,,no';
+      'sku,name,price,tax,barcode,category,unit,active\n007,چائے,"1,250.50",17,036602301467,Drinks,Box,\n8,Cola,40,18%,,drinks.,,no';
     const report = await load(fx, 'products', file);
     expect(report).toMatchObject({ outcome: 'imported', rows: { added: 2 } });
     expect(report.created).toEqual({ categories: ['Drinks'], units: ['Box'], taxRates: ['18%'] });
@@ -119,7 +119,7 @@ describeEachDatabase('importing products', (open) => {
     ['A,Tea, 250,1,', undefined, 'cell_count'],
     ['A,Tea,12', undefined, 'cell_count'],
     ['A,"Tea,1,', undefined, 'broken_quotes'],
-    ['Total,All,1,', undefined, 'totals_row'],
+    ['Total,,1,', undefined, 'totals_row'],
   ])('refuses the row %s, and with it the file', async (line, column, code) => {
     const fx = await company();
     const report = await load(fx, 'products', `sku,name,price,barcode\nok,Fine,1,\n${line}`);
@@ -268,6 +268,15 @@ describeEachDatabase('importing customers', (open) => {
     });
     expect(await shop(fx, 'Karim')).toMatchObject({ id: 'karim', code: 'C-2' });
     expect((await shop(fx, 'noor mart')).id).toBe('noor');
+  });
+
+  it('tells a row of totals from a shop called Total', async () => {
+    const fx = await company();
+    const file = 'name,area,balance\nAli,Ichhra,75-\nTotal,,-75\nTotal,Canal Road,10';
+    expect(places(await load(fx, 'customers', file, { skipInvalid: true }))).toEqual([
+      [3, undefined, 'totals_row'],
+    ]);
+    expect((await fx.rows('ledger')).map(({ amountMinor }) => amountMinor)).toEqual([-7500, 1000]);
   });
 
   it('keeps namesakes apart, and refuses a row that could be either', async () => {

@@ -59,7 +59,8 @@ const checkUser: Check<'users'> = ({ id, name, email, role, active }, facts) => 
 
 const checkProduct: Check<'products'> = (product, facts) => {
   const { id, sku, packs } = product;
-  const groupIds = [product, ...packs].flatMap(({ groupPrices }) => Object.keys(groupPrices));
+  const groupIds = Object.keys(product.groupPrices);
+  for (const pack of packs) groupIds.push(...Object.keys(pack.groupPrices));
   const packNames = packs.map(({ name }) => name.trim().toLowerCase());
   return [
     ...filled(product.name, 'name'),

@@ -87,6 +87,18 @@ interface MappedColumn {
 const TOTALS = new Set(wordKeys(TOTAL_WORDS));
 const ERROR_TEXT = /^#(N\/A|(DIV\/0|VALUE|REF|NUM|NULL|SPILL)!|NAME\?|#{3,})$/;
 
+/** The word for a total, and then figures alone. Read as a shop, it would double every balance. */
+function isTotalsRow({ cells: row }: SheetRow): boolean {
+  const first = row.findIndex((cell) => cell !== '');
+  const label = textOf(row[first]);
+  if (/\d/.test(label) || !TOTALS.has(wordKey(label))) return false;
+  const rest = row
+    .slice(first + 1)
+    .map(textOf)
+    .join('');
+  return rest.trim() !== '' && !/\p{L}/u.test(rest);
+}
+
 /** Turns a file's rows into entries, or into problems that name their row and column. */
 export class EntryReader<K extends ImportKind> {
   private readonly columns: MappedColumn[];
@@ -133,9 +145,7 @@ export class EntryReader<K extends ImportKind> {
     if (this.file && (count > headings || count < this.namedWidth)) {
       return new CellFault('cell_count', { cells: count, headings });
     }
-    if (row !== this.layout.dataRows.at(-1)) return undefined;
-    const first = row.cells.map(textOf).find((text) => text.trim() !== '') ?? '';
-    return TOTALS.has(wordKey(first)) ? new CellFault('totals_row') : undefined;
+    return isTotalsRow(row) ? new CellFault('totals_row') : undefined;
   }
 
   private valueOf(row: SheetRow, { index, required, read }: MappedColumn): unknown {

@@ -18,9 +18,9 @@ export interface NewName {
   record: Records[NamedTable];
 }
 
-/** Files spell one name in any case, width or spacing. */
+/** Files spell one name in any case, width or spacing, and with or without a full stop. */
 export function nameKey(name: string): string {
-  return cleanText(name).normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+  return cleanText(name).normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replace(/[.۔]$/, '');
 }
 
 /** Finds categories, routes and the like by name, and makes those that are missing. */
@@ -100,6 +100,7 @@ export class Names {
         symbol ? [[nameKey(symbol), id] as const] : [],
       );
       ids = new Map([...symbols, ...records.map(({ id, name }) => [nameKey(name), id] as const)]);
+      for (const { id, name } of records) ids.set(name, id);
       this.byTable.set(table, ids);
     }
     return ids;

@@ -17,7 +17,7 @@ const CURRENCY_SIGNS: Record<string, string> = {
 /** Enough to tell which mark a cell uses, whatever its column allows. */
 const ANY_DECIMALS = 6;
 const EXPONENT = /^-?\d(\.\d+)?e[+-]?\d{1,2}$/i;
-const PLAIN = /^\d{1,12}(\.\d{1,2})?$/;
+const PLAIN = /^\d{1,9}(\.\d{1,2})?$/;
 
 export interface NumberRule {
   decimals: number;
@@ -49,9 +49,13 @@ export class Numbers {
 
   /** `exact` for a workbook's numeric cell, which always has a dot. */
   read(text: string, exact: boolean, { decimals, min, max, unit }: NumberRule): number | CellFault {
-    const plain = PLAIN.test(text);
-    const figure = plain ? text : this.figureOf(text, unit);
-    const mark = plain || exact || this.commaSeparated ? '.' : this.markOf(figure);
+    // Nearly every cell is plain, and short enough for a float to scale it exactly.
+    const plain =
+      decimals >= 2 && PLAIN.test(text) ? Math.round(Number(text) * 10 ** decimals) : NaN;
+    if (plain >= min && plain <= max) return plain;
+
+    const figure = this.figureOf(text, unit);
+    const mark = exact || this.commaSeparated ? '.' : this.markOf(figure);
     if (mark === 'unknown') {
       const [whole, fraction] = [figure.replace(/[.,]/, ''), `${figure.replace(',', '.')}0`];
       return CellFault.of('ambiguous_number', text, { whole, exact: fraction });
@@ -68,11 +72,11 @@ export class Numbers {
     return CellFault.of(commaFits ? 'decimal_comma' : 'not_number', text);
   }
 
-  /** Without its unit, and with an accountant's brackets as a minus. */
+  /** Without its unit, and with an accountant's brackets or trailing minus as a minus. */
   private figureOf(text: string, unit: NumberRule['unit']): string {
     const typed = asciiDigits(text.normalize('NFKC')).trim();
     const bare = unit ? typed.replace(this.units[unit], '').trim() : typed;
-    return EXPONENT.test(bare) ? String(Number(bare)) : bare.replace(/^\((.*)\)$/, '-$1');
+    return EXPONENT.test(bare) ? String(Number(bare)) : bare.replace(/^\((.*)\)$|^(.+)-$/, '-$1$2');
   }
 
   /** "1,250" may be thousands or decimals. The file's other numbers decide, if they agree. */

@@ -103,6 +103,23 @@ describe('reading XLSX', () => {
     ]);
   });
 
+  it('repeats text that is merged down a column, and flags a formula without a result', async () => {
+    const merged = [
+      [{ value: 'North', rowSpan: 2 }, 'Ali'],
+      [null, 'Zia'],
+      [null, 'Noor'],
+    ];
+    expect(texts(await xlsx(await writeWorkbook(merged).toBuffer()))).toEqual([
+      ['North', 'Ali'],
+      ['North', 'Zia'],
+      ['', 'Noor'],
+    ]);
+    const formulas = await workbookWithRows(
+      '<row><c><f>A2</f><v/></c><c t="str"><f>""</f><v/></c></row>',
+    );
+    expect((await xlsx(formulas)).rows[0]?.cells).toEqual([{ type: 'error', text: '#N/A' }]);
+  });
+
   it('refuses a cell far to the right without filling the gap', async () => {
     await expect(
       xlsx(await workbookWithRows('<row><c r="XFD1"><v>1</v></c></row>')),

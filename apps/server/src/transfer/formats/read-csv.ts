@@ -6,6 +6,7 @@ import { unguardFormula } from './formula-guard';
 import { RowCollector } from './row-collector';
 
 const SEPARATORS = [',', ';', '\t', '|'];
+const SAMPLE_LINES = 100;
 const SAMPLE_CHARS = 64 * 1024;
 
 /** How many of a row's cells are headings that the import knows. */
@@ -18,7 +19,11 @@ export type HeadingScore = (cells: string[]) => number;
 function findSeparator(text: string, score: HeadingScore): string {
   const sample = text.slice(0, SAMPLE_CHARS);
   const trials = SEPARATORS.map((delimiter) => {
-    const rows = Papa.parse<string[]>(sample, { delimiter, skipEmptyLines: 'greedy' })
+    const rows = Papa.parse<string[]>(sample, {
+      delimiter,
+      skipEmptyLines: 'greedy',
+      preview: SAMPLE_LINES,
+    })
       .data.slice(0, IMPORT_LIMITS.titleRows)
       .map((cells) => cells.slice(0, IMPORT_LIMITS.columns));
     const widths = rows.map((cells) => cells.length).sort((a, b) => a - b);

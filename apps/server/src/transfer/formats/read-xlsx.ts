@@ -16,6 +16,8 @@ import {
 /** Excel's own bound on a workbook's cell formats. */
 const MAX_STYLES = 65_536;
 
+const UNWORKED_FORMULA: SheetCell = { type: 'error', text: '#N/A' };
+
 interface Lookups {
   sharedStrings: string[];
   styles: NumberStyle[];
@@ -91,11 +93,18 @@ function toCell(
   return numericCell(Number(text), lookups.styles[Number(style ?? 0)] ?? 'plain', lookups.from1904);
 }
 
+/** The column, first row and last row of a range such as `C2:C9`. */
+function mergedRange(range: string): [number, number, number] {
+  const [firstRow = 0, lastRow = 0] = (range.match(/\d+/g) ?? []).map(Number);
+  return [columnIndexOf(range), firstRow, lastRow];
+}
+
 function worksheetVisitor(lookups: Lookups, collector: RowCollector): XmlVisitor {
   const cellText = new CellText();
   let row: SheetRow = { number: 0, cells: [] };
   let cellAttributes: Record<string, string> = {};
   let column = -1;
+  let hasFormula = false;
   return {
     open(name, attributes) {
       if (name === 'c') {
@@ -104,13 +113,18 @@ function worksheetVisitor(lookups: Lookups, collector: RowCollector): XmlVisitor
       } else if (name === 'row') {
         row = { number: Number(attributes().r) || row.number + 1, cells: [] };
         column = -1;
-      } else cellText.mark(name, true);
+      } else if (name === 'mergeCell') collector.fillDown(...mergedRange(attributes().ref ?? ''));
+      else cellText.mark(name, true);
+      if (name === 'c' || name === 'f') hasFormula = name === 'f';
     },
     text: (text) => cellText.add(text),
     close(name) {
       if (name === 'row') return collector.add(row);
       if (name !== 'c') return cellText.mark(name, false);
-      const cell = toCell(cellText.take(), cellAttributes, lookups);
+      const text = cellText.take();
+      // A formula that was never worked out has no result, or an empty one that is not text.
+      const unworked = hasFormula && text === '' && cellAttributes.t !== 'str';
+      const cell = unworked ? UNWORKED_FORMULA : toCell(text, cellAttributes, lookups);
       if (cell === '') return;
       if (column >= IMPORT_LIMITS.columns) refuse('too_many_columns', IMPORT_LIMITS.columns);
       while (row.cells.length < column) row.cells.push('');

@@ -5,6 +5,7 @@ import { IMPORT_LIMITS } from '@fob/protocol';
 export class RowCollector {
   readonly rows: SheetRow[] = [];
   private cellCount = 0;
+  private byNumber?: Map<number, SheetRow>;
 
   add(row: SheetRow): void {
     if (row.cells.every((cell) => textOf(cell).trim() === '')) return;
@@ -13,6 +14,20 @@ export class RowCollector {
     if (this.cellCount > IMPORT_LIMITS.cells) refuse('too_many_cells', IMPORT_LIMITS.cells);
     if (this.rows.push(row) > IMPORT_LIMITS.rows + IMPORT_LIMITS.titleRows) {
       refuse('too_many_rows', IMPORT_LIMITS.rows);
+    }
+  }
+
+  /** Text merged down a column, such as a route beside its shops, is that of every row it spans. */
+  fillDown(column: number, firstRow: number, lastRow: number): void {
+    this.byNumber ??= new Map(this.rows.map((row) => [row.number, row]));
+    const text = this.byNumber.get(firstRow)?.cells[column];
+    if (typeof text !== 'string' || lastRow <= firstRow) return;
+    this.cellCount += lastRow - firstRow;
+    if (this.cellCount > IMPORT_LIMITS.cells) refuse('too_many_cells', IMPORT_LIMITS.cells);
+    for (let number = firstRow + 1; number <= lastRow; number++) {
+      const cells = this.byNumber.get(number)?.cells ?? [];
+      while (cells.length < column) cells.push('');
+      cells[column] = text;
     }
   }
 }

@@ -14,8 +14,13 @@ import { packRow, priceRow, productRow, stockRow } from '../kind-rows';
 import { nameKey } from '../names';
 import type { Plan } from '../plan';
 
-export function loadProducts(plan: Plan, skus: string[]): Promise<void> {
-  return plan.facts.load([{ table: 'products', field: 'sku', values: skus }]);
+/** For a file this long, reading the whole catalog costs less than looking each sku up. */
+const WHOLE_CATALOG_FROM_ROWS = 20_000;
+
+export async function loadProducts(plan: Plan, skus: string[]): Promise<void> {
+  if (skus.length >= WHOLE_CATALOG_FROM_ROWS)
+    await plan.facts.run((facts) => facts.all('products'));
+  else await plan.facts.load([{ table: 'products', field: 'sku', values: skus }]);
 }
 
 export function productOf(plan: Plan, field: ImportField, sku: string): Product {
@@ -25,7 +30,8 @@ export function productOf(plan: Plan, field: ImportField, sku: string): Product 
 }
 
 function packOf({ packs }: Product, name: string): Pack | undefined {
-  return packs.find((pack) => nameKey(pack.name) === nameKey(name));
+  const exact = packs.find((pack) => pack.name === name);
+  return exact ?? packs.find((pack) => nameKey(pack.name) === nameKey(name));
 }
 
 function withEntry(
