@@ -1,24 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { DARK, LIGHT } from '@fob/documents/palette';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
 const light = {
-  ground: '#FFFFFF',
-  glaze: '#EAF1FD',
-  line: '#C9D6F0',
-  ink: '#0D1A44',
-  inkSoft: '#4A5781',
-  cobalt: '#1238A8',
-  onCobalt: '#FFFFFF',
-  header: '#1238A8',
-  onHeader: '#FFFFFF',
+  ...LIGHT,
   onHeaderSoft: '#C9D9FF',
   headerWell: '#0B277D',
-  turquoise: '#2CC5C9',
-  good: '#00696E',
-  goodGround: '#DDF6F5',
-  owes: '#B3261E',
-  owesGround: '#FDECEA',
-  waiting: '#7A4B00',
-  waitingGround: '#FFF1CF',
   scrim: 'rgba(6, 12, 36, 0.6)',
 };
 
@@ -26,24 +13,9 @@ export type Colors = typeof light;
 export type ColorName = keyof Colors;
 
 const dark: Colors = {
-  ground: '#0A1230',
-  glaze: '#16224D',
-  line: '#2D3C73',
-  ink: '#F1F5FF',
-  inkSoft: '#AEBBE3',
-  cobalt: '#9DB8FF',
-  onCobalt: '#0A1230',
-  header: '#12286F',
-  onHeader: '#FFFFFF',
+  ...DARK,
   onHeaderSoft: '#C9D9FF',
   headerWell: '#0B1A4F',
-  turquoise: '#2CC5C9',
-  good: '#6FE3E0',
-  goodGround: '#0B3A44',
-  owes: '#FFB4AB',
-  owesGround: '#4D1714',
-  waiting: '#FFD58A',
-  waitingGround: '#43300A',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 
@@ -65,9 +37,10 @@ export const TONES = {
 } as const satisfies Record<string, { color: ColorName; ground: ColorName }>;
 export type Tone = keyof typeof TONES;
 
-function useScheme(): keyof typeof PALETTES {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
+/** Set once at the root: each `useColorScheme` is a listener, and every text would have one. */
+export const SchemeContext = createContext<keyof typeof PALETTES>('light');
+
+const useScheme = (): keyof typeof PALETTES => use(SchemeContext);
 
 export function useColors(): Colors {
   return PALETTES[useScheme()];
