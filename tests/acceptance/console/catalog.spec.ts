@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { expect, rowsOf, test } from './fixtures';
 
 test('categories, brands, units and dated tax rates are added, edited and removed', async ({
@@ -95,22 +94,15 @@ test('a product is made with packs, found, exported and changed', async ({
   await expect(page.getByText('1-1 of 1')).toBeVisible();
 
   await test.step('both exports hold the filtered rows', async () => {
-    const exported = async (button: string) => {
-      const download = page.waitForEvent('download');
-      await desk.press(button);
-      return {
-        name: (await download).suggestedFilename(),
-        bytes: await readFile(await (await download).path()),
-      };
-    };
-    const csv = await exported('Export CSV');
+    const csv = await desk.download('Export CSV');
     expect(csv.name).toMatch(/^products.*\.csv$/);
     expect(csv.bytes.toString().trim().split('\n')).toEqual([
       expect.any(String),
       expect.stringContaining('آم کا اچار'),
     ]);
-    const xlsx = await exported('Export Excel');
+    const xlsx = await desk.download('Export Excel');
     expect([xlsx.name.slice(-5), xlsx.bytes.toString('latin1', 0, 2)]).toEqual(['.xlsx', 'PK']);
+    expect((await desk.download('Export packs')).name).toMatch(/^packs.*\.xlsx$/);
   });
 
   await test.step('saving keeps what a colleague changed meanwhile, and the filters', async () => {
@@ -187,6 +179,8 @@ test('each kind of scheme is made, changed and removed', async ({ desk, office }
     },
     { 'Last day': /not valid/ },
   );
+  await desk.field('Last day').press('Backspace');
+  await desk.refuse({}, { 'Last day': 'Enter the whole date' });
   await desk.save({
     'Last day': '2099-03-20',
     'Price groups': { choose: ['Retail', 'Wholesale'] },

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { DEMO, fillSignIn } from '../../support/fixtures';
 
@@ -117,6 +118,11 @@ export class ConsolePage {
     for (const [label, complaint] of Object.entries(complaints)) {
       await expect(this.field(label)).toHaveAccessibleDescription(complaint);
     }
+  }
+
+  async download(button: string): Promise<{ name: string; bytes: Buffer }> {
+    const [file] = await Promise.all([this.page.waitForEvent('download'), this.press(button)]);
+    return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
   }
 
   /** Types into the price grid. `product` is "Name" or "Name, Pack". */

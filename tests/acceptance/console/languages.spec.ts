@@ -44,7 +44,10 @@ async function expectAccessible({ page }: ConsolePage) {
 
 test.use({ serverOptions: 'shared' });
 
-test('in Urdu every page is translated, mirrored and accessible', async ({ desk, page }) => {
+test('in Urdu every page is translated, mirrored and accessible, and each list exports', async ({
+  desk,
+  page,
+}) => {
   const elsewhere: string[] = [];
   page.on('request', (request) => {
     if (!/^(http:\/\/127\.0\.0\.1|data:)/.test(request.url())) elsewhere.push(request.url());
@@ -66,6 +69,10 @@ test('in Urdu every page is translated, mirrored and accessible', async ({ desk,
       )
       .toEqual([]);
     await expect.soft(page.locator('body'), path).not.toContainText(/\b(ra|kit|resources)\.\w|%\{/);
+    if (LISTS.includes(path) && path !== '/start') {
+      const { bytes } = await desk.download('CSV ایکسپورٹ');
+      expect.soft(bytes.toString().trim().split('\n').length, path).toBeGreaterThan(2);
+    }
     if (FORMS.includes(path) || ['/start', '/prices', '/customers'].includes(path))
       await expectAccessible(desk);
   }

@@ -49,6 +49,10 @@ test('a customer gets credit terms, a tax status and one opening balance', async
   expect(await rowsOf(office, 'customers', { id: shop.id })).toMatchObject([
     { creditLimitMinor: null, balanceMinor: -120_050 },
   ]);
+
+  await desk.press('Zam Zam Mart');
+  await desk.press('Account');
+  await expect(desk.button('Record a payment')).toBeVisible();
 });
 
 test('a route’s shops are put in order by mouse and by keyboard', async ({

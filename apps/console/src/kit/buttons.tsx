@@ -40,27 +40,28 @@ interface ExportProps {
   filter?: ListFilter;
 }
 
-function ExportButton({
-  name,
-  filter,
-  format,
-}: ExportProps & { format: 'csv' | 'xlsx' }): ReactElement {
-  const t = useText();
+interface ExportButtonProps extends ExportProps {
+  format: 'csv' | 'xlsx';
+  label: string;
+}
+
+export function ExportButton({ name, filter, format, label }: ExportButtonProps): ReactElement {
   const { run, busy } = useAction(() =>
     api.download(`/api/exports/${name}`, { format, filter: filter && JSON.stringify(filter) }),
   );
   return (
     <Button startIcon={<DownloadIcon />} loading={busy} onClick={() => run()}>
-      {t(format === 'csv' ? 'kit.exportCsv' : 'kit.exportXlsx')}
+      {label}
     </Button>
   );
 }
 
 export function ExportButtons(props: ExportProps): ReactElement {
+  const t = useText();
   return (
     <>
-      <ExportButton {...props} format="csv" />
-      <ExportButton {...props} format="xlsx" />
+      <ExportButton {...props} format="csv" label={t('kit.exportCsv')} />
+      <ExportButton {...props} format="xlsx" label={t('kit.exportXlsx')} />
     </>
   );
 }

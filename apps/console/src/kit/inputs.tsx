@@ -1,11 +1,10 @@
-import { LIMITS } from '@fob/domain';
+import { isDay, LIMITS } from '@fob/domain';
 import { LIST_LIMITS, type ListFilter, type ListName } from '@fob/protocol';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import {
   AutocompleteArrayInput,
   AutocompleteInput,
   BooleanInput,
-  DateInput,
   maxLength,
   ReferenceArrayInput,
   ReferenceInput,
@@ -72,7 +71,12 @@ export function WordsInput({ kind = 'name', ...field }: WordsInputProps): ReactE
 
 /** A `Day`, or null. */
 export function DayInput(field: FieldProps): ReactElement {
-  return <DateInput {...inputProps(field)} />;
+  const t = useText();
+  const ref = useRef<HTMLInputElement>(null);
+  // Not react-admin's DateInput, which takes a half-typed date for none or for the one before.
+  const check = (day: string | null): string | undefined =>
+    ref.current?.validity.badInput || (day && !isDay(day)) ? t('kit.badDay') : undefined;
+  return <TextInput {...inputProps(field, check)} type="date" slotProps={{ htmlInput: { ref } }} />;
 }
 
 export function SwitchInput({ source, label, hint }: FieldProps): ReactElement {

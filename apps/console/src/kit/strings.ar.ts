@@ -53,4 +53,5 @@ export default {
   tooManyDecimals: 'أكبر عدد للخانات العشرية %{decimals}',
   aboveZero: 'يجب أن يزيد على الصفر',
   open: 'فتح',
+  badDay: 'أدخل التاريخ كاملًا',
 } satisfies Strings<'kit'>;

@@ -53,6 +53,7 @@ const strings = {
   tooManyDecimals: 'Use at most %{decimals} decimals',
   aboveZero: 'Must be more than zero',
   open: 'Open',
+  badDay: 'Enter the whole date',
 };
 
 export default strings;

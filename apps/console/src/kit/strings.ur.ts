@@ -54,4 +54,5 @@ export default {
   tooManyDecimals: 'اعشاریہ کے بعد زیادہ سے زیادہ %{decimals} ہندسے لکھیں',
   aboveZero: 'صفر سے زیادہ ہونا چاہیے',
   open: 'کھولیں',
+  badDay: 'پوری تاریخ لکھیں',
 } satisfies Strings<'kit'>;

@@ -2,6 +2,7 @@ import MuiLink from '@mui/material/Link';
 import type { ReactElement, ReactNode } from 'react';
 import { DataTable, useFieldValue, type RaRecord } from 'react-admin';
 import { Link } from 'react-router-dom';
+import { useText } from '../i18n/use-text';
 import { Day, Moment, Money, Percentage, Quantity } from './values';
 
 interface TableProps<Row> {
@@ -71,6 +72,27 @@ export const QuantityCol = columnOf((milli: number) => <Quantity milli={milli} /
 export const PercentCol = columnOf((percent: number) => <Percentage percent={percent} />, 'right');
 export const DayCol = columnOf((day: string) => <Day day={day} />);
 export const MomentCol = columnOf((at: number) => <Moment at={at} />);
+
+interface NameColProps<Row> {
+  to: (row: Row) => string;
+  label?: string;
+}
+
+/** The sortable name that opens its row. */
+export function NameCol<Row extends RaRecord & { name: string }>(
+  props: NameColProps<Row>,
+): ReactElement {
+  const t = useText();
+  const { to, label = t('kit.name') } = props;
+  return (
+    <Col<Row>
+      source="name"
+      label={label}
+      sortable
+      render={(row) => <RowLink to={to(row)}>{row.name}</RowLink>}
+    />
+  );
+}
 
 /** A link in a cell, which does not also trigger its row. */
 export function RowLink({ to, children }: { to: string; children: ReactNode }): ReactElement {

@@ -2,6 +2,7 @@ import ReportIcon from '@mui/icons-material/ReportOutlined';
 import Box from '@mui/material/Box';
 import Button from '@mui/material/Button';
 import Drawer from '@mui/material/Drawer';
+import GlobalStyles from '@mui/material/GlobalStyles';
 import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
 import { SkipNavigationButton } from 'react-admin';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -11,6 +12,9 @@ import { EmptyState } from '../kit/empty-state';
 import { Spinner } from '../kit/spinner';
 import { Header, HEADER_HEIGHT_PX } from './header';
 import { Menu } from './menu';
+
+/** A field that takes the focus is scrolled clear of the header and of a form's foot. */
+const CLEAR_OF_BARS = { 'main *': { scrollMarginBlock: `${HEADER_HEIGHT_PX + 32}px 112px` } };
 
 const SIDEBAR = {
   display: { xs: 'none', md: 'block' },
@@ -42,6 +46,7 @@ export function Layout({ children }: { children: ReactNode }): ReactElement {
   const [menuOpen, setMenuOpen] = useState(false);
   return (
     <>
+      <GlobalStyles styles={CLEAR_OF_BARS} />
       <SkipNavigationButton />
       <Header onOpenMenu={() => setMenuOpen(true)} />
       <Drawer open={menuOpen} onClose={() => setMenuOpen(false)} onClick={() => setMenuOpen(false)}>

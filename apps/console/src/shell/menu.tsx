@@ -1,8 +1,8 @@
 import Box from '@mui/material/Box';
 import ListItemButton from '@mui/material/ListItemButton';
 import Typography from '@mui/material/Typography';
-import type { ReactElement } from 'react';
-import { NavLink } from 'react-router-dom';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { NavLink, useMatch } from 'react-router-dom';
 import { useCompany } from '../data/workplace';
 import { useText } from '../i18n/use-text';
 import { PILL_RADIUS } from '../theme/tokens';
@@ -14,6 +14,7 @@ const ENTRIES = FEATURES.flatMap((feature) => feature.menu ?? []).sort((a, b) =>
 const LINK = {
   gap: 1.5,
   minHeight: 32,
+  scrollMarginBlock: 48,
   px: 1.5,
   py: 0,
   borderRadius: PILL_RADIUS,
@@ -25,8 +26,14 @@ const LINK = {
 
 function MenuLink({ path, label, icon: Icon, badge: Badge }: MenuEntry): ReactElement {
   const t = useText();
+  const link = useRef<HTMLAnchorElement>(null);
+  const isOpen = useMatch({ path, end: path === '/' }) !== null;
+  // The menu is taller than a laptop's screen.
+  useEffect(() => {
+    if (isOpen) link.current?.scrollIntoView({ block: 'nearest' });
+  }, [isOpen]);
   return (
-    <ListItemButton component={NavLink} to={path} end={path === '/'} sx={LINK}>
+    <ListItemButton ref={link} component={NavLink} to={path} end={path === '/'} sx={LINK}>
       <Icon />
       <Box component="span" sx={{ flex: 1 }}>
         {t(label)}
@@ -47,9 +54,11 @@ export function Menu(): ReactElement {
         if (entries.length === 0) return null;
         return (
           <Box key={group} role="group" aria-label={t(`shell.${group}`)} sx={{ mb: 1.5 }}>
-            <Typography variant="caption" sx={{ px: 1.5, color: 'look.good', fontWeight: 800 }}>
-              {t(`shell.${group}`)}
-            </Typography>
+            {group !== 'today' && (
+              <Typography variant="caption" sx={{ px: 1.5, color: 'look.good', fontWeight: 800 }}>
+                {t(`shell.${group}`)}
+              </Typography>
+            )}
             {entries.map((entry) => (
               <MenuLink key={entry.path} {...entry} />
             ))}

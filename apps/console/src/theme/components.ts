@@ -13,7 +13,9 @@ function surfaces(look: Tokens): Components {
     MuiPaper: { styleOverrides: { root: { boxShadow: 'none', backgroundImage: 'none' } } },
     MuiCard: { styleOverrides: { root: tile } },
     MuiPopover: { styleOverrides: { paper: tile } },
-    MuiAutocomplete: { styleOverrides: { paper: tile } },
+    MuiAutocomplete: {
+      styleOverrides: { paper: tile, tag: { ...tile, backgroundColor: look.ground } },
+    },
     MuiDialog: { styleOverrides: { paper: { ...tile, borderRadius: '32px 32px 4px 4px' } } },
     MuiDialogTitle: {
       styleOverrides: { root: { fontSize: '1.375rem', padding: '24px 24px 8px' } },
@@ -117,21 +119,18 @@ function tables(look: Tokens, lineHeight: number): Components {
       styleOverrides: {
         root: { borderColor: look.line, fontVariantNumeric: 'tabular-nums' },
         sizeSmall: { padding: '8px 12px' },
-        head: { color: look.inkSoft, fontSize: '0.8125rem', fontWeight: 800, lineHeight },
+        head: {
+          color: look.inkSoft,
+          fontSize: '0.8125rem',
+          fontWeight: 800,
+          lineHeight,
+          whiteSpace: 'nowrap',
+        },
       },
     },
     MuiTableRow: {
       styleOverrides: { root: { '&.MuiTableRow-hover:hover': { backgroundColor: look.glaze } } },
     },
-    RaList: {
-      styleOverrides: {
-        root: {
-          '& .RaList-main': { minWidth: 0 },
-          '& .RaList-content': { border: 0, borderRadius: 0, overflowX: 'auto' },
-        },
-      },
-    },
-    RaFilterForm: { styleOverrides: { root: { alignItems: 'flex-end', rowGap: 8 } } },
   };
 }
 

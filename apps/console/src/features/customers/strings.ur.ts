@@ -21,7 +21,7 @@ export default {
   creditLimit: 'ادھار کی حد',
   creditLimitHint: 'حد نہ ہو تو خالی چھوڑیں',
   creditDays: 'ادائیگی کے دن',
-  creditDaysHint: 'اس کے بعد بل کی میعاد گزر جاتی ہے',
+  creditDaysHint: 'اس کے بعد انوائس کی میعاد گزر جاتی ہے',
   tax: 'ٹیکس کی حیثیت',
   taxHint: 'رجسٹرڈ دکان پر اضافی ٹیکس نہیں لگتا۔',
   taxRegistered: 'ٹیکس میں رجسٹرڈ',

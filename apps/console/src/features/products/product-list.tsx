@@ -6,21 +6,36 @@ import {
   ActiveStatus,
   AddButton,
   Col,
+  ExportButton,
   ImportButton,
   ListPage,
+  NameCol,
   MoneyCol,
   PickInput,
   QuantityCol,
-  RowLink,
   SearchFilter,
   Table,
   useCompany,
+  useListFilter,
   useText,
 } from '../../kit';
 
 type Product = ListRow<'products'>;
 
 const pageOf = (product: Product): string => `/products/${encodeURIComponent(product.id)}`;
+
+/** A product's row has no room for its packs, so they have a sheet of their own. */
+function ExportPacks(): ReactElement {
+  const t = useText();
+  return (
+    <ExportButton
+      name="packs"
+      filter={useListFilter()}
+      format="xlsx"
+      label={t('products.exportPacks')}
+    />
+  );
+}
 
 export default function ProductList(): ReactElement {
   const t = useText();
@@ -31,6 +46,7 @@ export default function ProductList(): ReactElement {
       title={t('products.title')}
       actions={
         <>
+          <ExportPacks />
           <ImportButton kind="products" />
           <AddButton to="/products/new" label={t('products.add')} />
         </>
@@ -46,12 +62,7 @@ export default function ProductList(): ReactElement {
       empty={{ icon: InventoryIcon, title: t('products.empty'), hint: t('products.emptyHint') }}
     >
       <Table rowTo={pageOf}>
-        <Col<Product>
-          source="name"
-          label={t('kit.name')}
-          sortable
-          render={(product) => <RowLink to={pageOf(product)}>{product.name}</RowLink>}
-        />
+        <NameCol to={pageOf} />
         <Col source="sku" label={t('products.sku')} sortable />
         <Col source="names.categoryId" label={t('products.category')} />
         <Col source="names.brandId" label={t('products.brand')} />

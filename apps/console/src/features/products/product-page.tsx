@@ -39,6 +39,9 @@ const BLANK = {
 
 const BLANK_PACK = { name: '', factor: null, priceMinor: null, barcode: '', groupPrices: {} };
 
+const pricesOf = (name: string): string =>
+  `/prices?filter=${encodeURIComponent(JSON.stringify({ q: name }))}`;
+
 function DetailsSection(): ReactElement {
   const t = useText();
   return (
@@ -116,7 +119,7 @@ function ProductEditor({ id, record }: EditorProps<'products'>): ReactElement {
   const t = useText();
   const returnToList = useReturnTo('/products');
   const groupPrices = record && (
-    <Button component={Link} to={`/prices?filter=${encodeURIComponent(JSON.stringify({ id }))}`}>
+    <Button component={Link} to={pricesOf(record.name)}>
       {t('products.groupPrices')}
     </Button>
   );

@@ -28,4 +28,5 @@ export default {
   packFactor: 'عدد الوحدات فيها',
   packPrice: 'سعر العبوة',
   packBarcode: 'باركود العبوة',
+  exportPacks: 'تصدير العبوات',
 } satisfies Strings<'products'>;

@@ -26,6 +26,7 @@ const strings = {
   packFactor: 'Units in it',
   packPrice: 'Pack price',
   packBarcode: 'Pack barcode',
+  exportPacks: 'Export packs',
 };
 
 export default strings;

@@ -5,9 +5,9 @@ import {
   AddButton,
   Col,
   ListPage,
+  NameCol,
   locale,
   NameOf,
-  RowLink,
   SearchFilter,
   Status,
   Table,
@@ -42,12 +42,7 @@ export default function RouteList(): ReactElement {
       empty={{ icon: RouteIcon, title: t('routes.empty'), hint: t('routes.emptyHint') }}
     >
       <Table rowTo={pageOf}>
-        <Col<Route>
-          source="name"
-          label={t('kit.name')}
-          sortable
-          render={(route) => <RowLink to={pageOf(route)}>{route.name}</RowLink>}
-        />
+        <NameCol to={pageOf} />
         <Col<Route> source="userIds" label={t('routes.users')} render={usersOf} />
         <Col<Route> source="beatDays" label={t('routes.beatDays')} render={daysOf} />
       </Table>

@@ -8,8 +8,8 @@ import {
   DayCol,
   ImportButton,
   ListPage,
+  NameCol,
   NameOf,
-  RowLink,
   SearchFilter,
   Status,
   Table,
@@ -93,12 +93,7 @@ export default function SchemeList(): ReactElement {
       empty={{ icon: RedeemIcon, title: t('schemes.empty'), hint: t('schemes.emptyHint') }}
     >
       <Table rowTo={pageOf}>
-        <Col<Scheme>
-          source="name"
-          label={t('kit.name')}
-          sortable
-          render={(scheme) => <RowLink to={pageOf(scheme)}>{scheme.name}</RowLink>}
-        />
+        <NameCol to={pageOf} />
         <Col<Scheme>
           source="offer"
           label={t('schemes.offer')}

@@ -7,7 +7,7 @@ import {
   AddButton,
   Col,
   ListPage,
-  RowLink,
+  NameCol,
   SearchFilter,
   Table,
   useText,
@@ -31,12 +31,7 @@ export default function UserList(): ReactElement {
       empty={{ icon: GroupIcon, title: t('kit.noneYet'), hint: t('users.roleHint') }}
     >
       <Table rowTo={pageOf}>
-        <Col<User>
-          source="name"
-          label={t('kit.name')}
-          sortable
-          render={(user) => <RowLink to={pageOf(user)}>{user.name}</RowLink>}
-        />
+        <NameCol to={pageOf} />
         <Col source="email" label={t('users.email')} sortable />
         <Col<User>
           source="role"
