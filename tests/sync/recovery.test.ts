@@ -4,7 +4,7 @@ import { itemsOf, quoteDelivery } from '@fob/domain';
 import { maintain } from '@fob/office';
 import { SyncFailure } from '@fob/protocol';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS, Field, type Link, LOSES_REPLIES, OFFLINE, type Phone } from './field';
+import { DAY_MS, Field, type Link, LOSES_REPLIES, OFFLINE, ONLINE, type Phone } from './field';
 
 function cutAfter(replies: number): Link {
   let left = replies;
@@ -252,6 +252,35 @@ describe('restores', () => {
     expect(phone.device.sync.status().badge).toBe('synced');
     const next = await phone.book('karim', { salt: 1 });
     expect(next.payload.number.split('-')[0]).not.toBe(accepted.payload.number.split('-')[0]);
+  });
+
+  it('publishes no reload before it has the verdict on work whose reply was lost', async () => {
+    const field = await Field.open();
+    const backup = field.backup();
+    await field.fx.save('products', 'salt', { priceMinor: 6000 });
+    const phone = await field.phone();
+    await field.restore(backup);
+    await phone.attempt(cutAfter(1));
+    await phone.act('payment.receive', {
+      customerId: 'karim',
+      amountMinor: 400,
+      method: 'bank',
+      day: '2025-01-01',
+    });
+    const shown = new Set<number | undefined>();
+    phone.device.watch(
+      queries.account('karim'),
+      (shop) => shown.add(shop?.balanceMinor),
+      console.error,
+    );
+
+    phone.link = LOSES_REPLIES;
+    phone.device.sync.start();
+    await field.clock.advance(50_000);
+    phone.link = ONLINE;
+    await field.clock.advance(20_000);
+    expect(phone.device.sync.status().badge).toBe('synced');
+    expect([...shown]).toEqual([-400]);
   });
 
   it('forgets settled commands once the phone and the server agree that they are old', async () => {

@@ -19,7 +19,7 @@ export interface PhoneRow {
   paging: number;
   /** The last command that the download under way has an answer for. */
   sentThroughSeq: number;
-  /** After starting over, the last command that must be answered before anything is published. */
+  /** The last command that must be answered before a download from no cursor is published. */
   awaitedSeq: number;
   prefix: string | null;
   needsPrefix: number;

@@ -25,8 +25,11 @@ export async function receive(
 
   const phone = await readPhone(db);
   await skipUsedNumbers(db, phone, reply.changes);
-  const page: Page = trip.request.cursor === null ? { ...reply, reload: 'all' } : reply;
-  const ended = !reply.more && trip.throughSeq >= phone.awaitedSeq;
+  const fromNothing = trip.request.cursor === null;
+  const page: Page = fromNothing ? { ...reply, reload: 'all' } : reply;
+  // Such a download lists no old verdicts, so only sending a command tells if its rows are in it.
+  const awaitedSeq = fromNothing ? await lastQueued(db, 'true') : phone.awaitedSeq;
+  const ended = !reply.more && trip.throughSeq >= awaitedSeq;
   const staged = ended && phone.stagedCursor !== null ? await stagedAnswers(db) : [];
   if (!ended || (await answersUnsent(db, trip, [...staged, page]))) {
     // Until the first download ends no screen reads the books, so it needs no second copy.
@@ -36,6 +39,7 @@ export async function receive(
       stagedCursor: reply.cursor,
       paging,
       sentThroughSeq: trip.throughSeq,
+      awaitedSeq,
     });
     return false;
   }
@@ -95,7 +99,6 @@ async function startOver(db: Db, conflicts: Id[]): Promise<void> {
   await updatePhone(db, {
     ...NO_DOWNLOAD,
     cursor: null,
-    awaitedSeq: await lastQueued(db, 'true'),
     needsPrefix: 1,
   });
 }
