@@ -21,6 +21,10 @@ const requests = new Map<Script, Promise<void>>();
 const loaded = new Set<Script>();
 const listeners = new Set<() => void>();
 
+export function familyOf(script: Script, bold: boolean): string {
+  return `${script}-${bold ? 'bold' : 'regular'}`;
+}
+
 function subscribe(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
@@ -29,7 +33,7 @@ function subscribe(listener: () => void): () => void {
 async function fetchScript(script: Script): Promise<void> {
   const { regular, bold } = FONT_FILES[script];
   try {
-    await loadFontFiles({ [`${script}-regular`]: regular, [`${script}-bold`]: bold });
+    await loadFontFiles({ [familyOf(script, false)]: regular, [familyOf(script, true)]: bold });
   } catch {
     // The system's typeface stands in, and the next text in this script asks again.
     requests.delete(script);
@@ -56,5 +60,5 @@ export function useFontFamily(script: Script, bold: boolean): string | undefined
   useEffect(() => {
     if (!ready) void loadScript(script);
   }, [ready, script]);
-  return ready ? `${script}-${bold ? 'bold' : 'regular'}` : undefined;
+  return ready ? familyOf(script, bold) : undefined;
 }

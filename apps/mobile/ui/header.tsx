@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { memo, type ReactElement, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,7 +30,13 @@ function useGoBack(): (() => void) | null {
   return !isTab && navigation?.canGoBack() ? () => navigation.goBack() : null;
 }
 
-export function Header({ title, subtitle, actions, hero, onBack }: HeaderProps): ReactElement {
+export const Header = memo(function Header({
+  title,
+  subtitle,
+  actions,
+  hero,
+  onBack,
+}: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -61,7 +67,7 @@ export function Header({ title, subtitle, actions, hero, onBack }: HeaderProps):
       <Frieze />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   header: { backgroundColor: colors.header },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type IconName, ICONS, MIRRORED_ICONS } from './icon-set';
 import { useLocale } from './locale-context';
@@ -11,7 +11,11 @@ interface IconProps {
 }
 
 /** Always decorative: the control that holds an icon carries the name. */
-export function Icon({ name, size = 22, color = 'cobalt' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'cobalt',
+}: IconProps): ReactElement {
   const Glyph = ICONS[name];
   const { rtl } = useLocale();
   const colors = useColors();
@@ -20,6 +24,6 @@ export function Icon({ name, size = 22, color = 'cobalt' }: IconProps): ReactEle
       <Glyph size={size} color={colors[color]} strokeWidth={size > 32 ? 1.6 : 2.2} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

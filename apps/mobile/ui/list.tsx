@@ -1,10 +1,11 @@
-import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 interface ListProps<T> {
   items: readonly T[];
   keyOf: (item: T) => string;
+  /** A row is reused for other items, so it must keep no state of its own about one. */
   renderItem: (item: T, index: number) => ReactElement;
   /** What to say when there are no items: an `EmptyState`. */
   empty: ReactElement;
@@ -17,41 +18,34 @@ interface ListProps<T> {
   onEndReached?: () => void;
 }
 
-/** A long list that draws only the rows in view. */
-export function List<T>({
+const DRAW_DISTANCE = 120;
+
+function Rows<T>({
   items,
   keyOf,
   renderItem,
-  empty,
   header,
   footer,
   rowHeight = 72,
   queryKey,
   onEndReached,
-}: ListProps<T>): ReactElement {
-  if (items.length === 0) {
-    return (
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.empty}
-      >
-        {header}
-        {empty}
-        {footer}
-      </ScrollView>
-    );
-  }
+}: Omit<ListProps<T>, 'empty'>): ReactElement {
+  const list = useRef<LegendListRef>(null);
+  useEffect(() => {
+    if (list.current?.getState().scroll)
+      void list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [queryKey]);
   return (
     <LegendList
+      ref={list}
       data={items}
-      dataKey={queryKey}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderItem(item, index)}
       // Rows are redrawn only when this changes, and it closes over whatever they show.
       extraData={renderItem}
       estimatedItemSize={rowHeight}
-      recycleItems={false}
+      drawDistance={DRAW_DISTANCE}
+      recycleItems
       maintainVisibleContentPosition={false}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
@@ -60,6 +54,24 @@ export function List<T>({
       tabIndex={0}
       style={styles.list}
     />
+  );
+}
+
+const MemoRows = memo(Rows) as typeof Rows;
+
+/** A long list that draws only the rows in view. */
+export function List<T>({ empty, ...rows }: ListProps<T>): ReactElement {
+  if (rows.items.length > 0) return <MemoRows {...rows} />;
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.empty}
+    >
+      {rows.header}
+      {empty}
+      {rows.footer}
+    </ScrollView>
   );
 }
 

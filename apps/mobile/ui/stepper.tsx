@@ -1,7 +1,7 @@
 import { LIMITS, type Milli, ONE, parseDecimal } from '@fob/domain';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { Icon } from './icon';
 import { Input } from './input';
 import { useFormats } from './locale-context';
@@ -34,6 +34,12 @@ export function Stepper({
     null,
   );
   const beforeTyping = useRef(valueMilli);
+
+  // A list may reuse this stepper for another product, which must not get what is typed next.
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (input.current?.isFocused()) input.current.blur();
+  }, [name]);
 
   function type(text: string): void {
     const parsed = parseDecimal(/^[.٫]?$/.test(text) ? '0' : text, QUANTITY_DECIMALS);
@@ -70,6 +76,7 @@ export function Stepper({
         <Icon name="minus" size={20} />
       </Touchable>
       <Input
+        ref={input}
         bold
         selectTextOnFocus
         aria-label={t('ui.stepper.quantity', { name })}

@@ -1,9 +1,10 @@
 import type { Locale } from '@fob/domain';
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useFontFamily } from './fonts';
+import { familyOf, useFontFamily } from './fonts';
 import { useLocale } from './locale-context';
 import { directionMark, scriptOf, splitLatinRuns } from './script';
+import { sharedStyle } from './shared-style';
 import { type ColorName, useColors } from './theme';
 import { type Alignment, textAlignOf, textMetrics, type TextSize } from './typography';
 
@@ -36,15 +37,19 @@ export function Text({
   const colors = useColors();
   const script = scriptOf(children, locale ?? app.locale);
   const fontFamily = useFontFamily(script, bold);
-  const latinFamily = useFontFamily('latin', bold);
+  const latinFamily = fontFamily && familyOf('latin', bold);
   const mark = ltr && app.rtl ? '\u200E' : directionMark(children, app.rtl);
-  const face = { fontFamily, color: colors[color], textAlign: textAlignOf(align, app.rtl) };
+  const textAlign = textAlignOf(align, app.rtl);
+  const face = sharedStyle(
+    `text ${size} ${script} ${fontFamily} ${colors[color]} ${textAlign}`,
+    () => ({ ...textMetrics(size, script), fontFamily, color: colors[color], textAlign }),
+  );
 
   return (
     <NativeText
       maxFontSizeMultiplier={size === 'headline' || size === 'title' ? 1.4 : 2}
       {...rest}
-      style={[textMetrics(size, script), face, style]}
+      style={[face, style]}
     >
       {script === 'latin'
         ? mark + children

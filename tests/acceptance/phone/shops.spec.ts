@@ -147,7 +147,7 @@ test('visits are recorded with a reason, and with the place if the phone finds o
   await expect(phone.byId('shop')).toHaveText([/کریم جنرل اسٹور/]);
 
   await phone.syncNow();
-  const { items } = await office.ok('GET', '/api/lists/visits?sort=at&order=desc&limit=2');
+  const { items } = await office.ok('GET', '/api/lists/visits?limit=2');
   expect(items).toMatchObject([
     {
       customerId: 'c-2',

@@ -1,24 +1,24 @@
 import type { Submission } from '@fob/device';
 import { bookingOf, describeReason } from '@fob/domain';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useCommand } from '../../app';
 import { Button, Notice, useLocale, useToast } from '../../ui';
 import { TotalBar } from '../orders/total-bar';
 import { usePlace } from '../visits/use-place';
-import { type CartParams, draftKey } from './cart-draft';
-import type { Cart } from './use-cart';
+import { useCart, useCartHandle } from './cart-context';
+import { draftKey } from './cart-draft';
 import { useObjections } from './use-objections';
 
 interface CartFooterProps {
-  cart: Cart;
-  params: CartParams;
   /** Left out while the cart is being reviewed. */
   onReview?: () => void;
 }
 
 /** The total, whatever stands against the order, and the button that books or amends it. */
-export function CartFooter({ cart, params, onReview }: CartFooterProps): ReactElement {
+export const CartFooter = memo(function CartFooter({ onReview }: CartFooterProps): ReactElement {
+  const cart = useCart();
+  const { params } = useCartHandle();
   const { t } = useTranslation();
   const { locale } = useLocale();
   const navigation = useAppNavigation();
@@ -68,4 +68,4 @@ export function CartFooter({ cart, params, onReview }: CartFooterProps): ReactEl
       </TotalBar>
     </>
   );
-}
+});

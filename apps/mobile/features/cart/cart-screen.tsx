@@ -1,41 +1,23 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { lazy, type ReactElement, Suspense, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded, monitoring, type ScreenProps, useDevice } from '../../app';
+import { monitoring, type ScreenProps, useDevice } from '../../app';
 import { ErrorState, LoadingState, Screen } from '../../ui';
-import { ShopGone } from '../customers/shop-gone';
+import { CartProvider } from './cart-context';
 import { type CartDraft, type CartParams, openDraft } from './cart-draft';
 import { CartView } from './cart-view';
-import { useCart } from './use-cart';
 import { useMayReplace } from './use-may-replace';
 
 const Scanner = lazy(() => import('../scanner/scanner'));
 
-function OpenCart({ params, draft }: { params: CartParams; draft: CartDraft }): ReactElement {
+function CartModes(): ReactElement {
   const { t } = useTranslation();
-  const result = useCart(params, draft);
   const [mode, setMode] = useState<'listing' | 'searching' | 'scanning'>('listing');
-  const cart = result.data;
   // The scanner shares the cart's state, so it is a mode of this screen, which "back" leaves.
-  usePreventRemove(mode === 'scanning' && !!cart, () => setMode('listing'));
+  usePreventRemove(mode === 'scanning', () => setMode('listing'));
 
-  if (!cart) {
-    return (
-      <Screen title={t('cart.title')}>
-        <Loaded result={result}>{() => <ShopGone />}</Loaded>
-      </Screen>
-    );
-  }
-  if (mode !== 'scanning') {
-    return (
-      <CartView
-        cart={cart}
-        params={params}
-        searching={mode === 'searching'}
-        onScan={() => setMode('scanning')}
-      />
-    );
-  }
+  if (mode !== 'scanning')
+    return <CartView searching={mode === 'searching'} onScan={() => setMode('scanning')} />;
   const loading = (
     <Screen title={t('scanner.title')}>
       <LoadingState />
@@ -43,11 +25,7 @@ function OpenCart({ params, draft }: { params: CartParams; draft: CartDraft }): 
   );
   return (
     <Suspense fallback={loading}>
-      <Scanner
-        cart={cart}
-        onDone={() => setMode('listing')}
-        onSearch={() => setMode('searching')}
-      />
+      <Scanner onDone={() => setMode('listing')} onSearch={() => setMode('searching')} />
     </Suspense>
   );
 }
@@ -66,7 +44,13 @@ function OpeningCart({ params }: { params: CartParams }): ReactElement {
   const openOnce = useEffectEvent(open);
   useEffect(() => void openOnce(), []);
 
-  if (draft && draft !== 'failed') return <OpenCart params={params} draft={draft} />;
+  if (draft && draft !== 'failed') {
+    return (
+      <CartProvider params={params} draft={draft}>
+        <CartModes />
+      </CartProvider>
+    );
+  }
   return (
     <Screen title={t('cart.title')}>
       {draft ? <ErrorState onRetry={open} /> : <LoadingState />}

@@ -1,6 +1,6 @@
 import { queries } from '@fob/device';
-import { cartEntriesOf, type Id, type Order } from '@fob/domain';
-import { type ReactElement, useState } from 'react';
+import type { Id } from '@fob/domain';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../app';
 import {
@@ -14,19 +14,15 @@ import {
   joinParts,
 } from '../../ui';
 import { useGoodsWords } from '../orders/use-goods-words';
-import type { CartParams } from './cart-draft';
+import { useCart, useCartHandle } from './cart-context';
 import { counted } from './cart-entries';
 import { CartFooter } from './cart-footer';
 import { CatalogList } from './catalog-list';
 import { FilterChip } from './filter-chip';
 import { ProductSearch } from './product-search';
 import { ReviewList } from './review-list';
-import type { Cart } from './use-cart';
-import { useMayReplace } from './use-may-replace';
 
 interface CartViewProps {
-  cart: Cart;
-  params: CartParams;
   /** Opens with the keyboard in the search field. */
   searching: boolean;
   onScan: () => void;
@@ -40,7 +36,8 @@ interface Search {
 
 const EVERYTHING: Search = { text: '', categoryId: null, brandId: null };
 
-function LeftOut({ cart }: { cart: Cart }): ReactElement | null {
+function LeftOut(): ReactElement | null {
+  const cart = useCart();
   const { t } = useTranslation();
   const words = useGoodsWords();
   if (cart.unavailable.length === 0) return null;
@@ -55,41 +52,34 @@ function LeftOut({ cart }: { cart: Cart }): ReactElement | null {
 }
 
 /** The catalog to choose from, or the cart to review, under one search field and over one total. */
-export function CartView({ cart, params, searching, onScan }: CartViewProps): ReactElement {
+export function CartView({ searching, onScan }: CartViewProps): ReactElement {
   const { t } = useTranslation();
+  const cart = useCartHandle();
   const lookups = useLiveQuery(queries.lookups()).data;
-  const mayReplace = useMayReplace();
   const keyboardShown = useKeyboardShown();
   const [search, setSearch] = useState(EVERYTHING);
-  const [reviewing, setReviewing] = useState(!searching && cart.entries.length > 0);
-  const amending = params.amendOrderId !== undefined;
+  const [reviewing, setReviewing] = useState(!searching && cart.current().entries.length > 0);
+  const amending = cart.params.amendOrderId !== undefined;
 
   function browse(change: Partial<Search>): void {
     setSearch((before) => ({ ...before, ...change }));
     setReviewing(false);
   }
 
-  function review(entries = cart.entries): void {
-    cart.change({ entries: counted(entries) });
+  const review = useCallback(() => {
+    cart.change({ entries: counted(cart.current().entries) });
     setSearch(EVERYTHING);
     setReviewing(true);
-  }
-
-  async function repeat(order: Order): Promise<void> {
-    if (cart.quote.items.length === 0 || (await mayReplace())) review(cartEntriesOf(order));
-  }
+  }, [cart]);
 
   return (
     <Screen
-      title={cart.book.customer.name}
+      title={cart.shopName}
       subtitle={amending ? t('cart.amending') : undefined}
       body="fill"
-      footer={
-        <CartFooter cart={cart} params={params} onReview={reviewing ? undefined : () => review()} />
-      }
+      footer={<CartFooter onReview={reviewing ? undefined : review} />}
     >
       <ProductSearch
-        cart={cart}
         text={search.text}
         autoFocus={searching}
         onChange={(text) => browse({ text })}
@@ -120,11 +110,11 @@ export function CartView({ cart, params, searching, onScan }: CartViewProps): Re
         </ChipBar>
       )}
       <Divider />
-      <LeftOut cart={cart} />
+      <LeftOut />
       {reviewing ? (
-        <ReviewList cart={cart} takesNote={!amending} onBrowse={() => browse({})} />
+        <ReviewList onBrowse={() => browse({})} />
       ) : (
-        <CatalogList cart={cart} search={search} onRepeat={amending ? undefined : repeat} />
+        <CatalogList search={search} onRepeated={review} />
       )}
     </Screen>
   );

@@ -1,108 +1,62 @@
-import { type CatalogProduct, type ProductSearch, queries } from '@fob/device';
-import { cartEntriesOf, type Order } from '@fob/domain';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ProductSearch, queries } from '@fob/device';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLiveQuery } from '../../app';
-import {
-  EmptyState,
-  ErrorState,
-  List,
-  LoadingState,
-  Row,
-  SectionTitle,
-  useFormats,
-  joinParts,
-} from '../../ui';
+import { Loaded, useLiveQuery } from '../../app';
+import { EmptyState, List, SectionTitle } from '../../ui';
+import { useCartHandle } from './cart-context';
 import { ProductRow } from './product-row';
-import type { Cart } from './use-cart';
+import { RepeatRow } from './repeat-row';
+import { type CatalogEntry, useCatalog } from './use-catalog';
 
-const PAGE_SIZE = 30;
+function Heading({ of }: { of: 'usual' | 'catalog' }): ReactElement {
+  return <SectionTitle title={useTranslation().t(`cart.${of}`)} />;
+}
 
-type Entry = CatalogProduct | 'usual' | 'catalog';
-
-function keyOf(entry: Entry): string {
+function keyOf(entry: CatalogEntry): string {
   return typeof entry === 'string' ? entry : `product ${entry.product.id}`;
 }
 
-function usualFirst(usual: CatalogProduct[], found: CatalogProduct[]): Entry[] {
-  if (usual.length === 0) return found;
-  const usualIds = new Set(usual.map(({ product }) => product.id));
-  const others = found.filter(({ product }) => !usualIds.has(product.id));
-  return ['usual', ...usual, ...(others.length > 0 ? ['catalog' as const, ...others] : [])];
-}
-
-function RepeatRow({ order, onPress }: { order: Order; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const items = t('orders.items', { count: cartEntriesOf(order).length });
-  const subtitle = joinParts(items, useFormats().day(order.day));
-  return (
-    <Row
-      highlighted
-      icon="repeat"
-      tone="solid"
-      title={t('cart.repeat')}
-      subtitle={subtitle}
-      onPress={onPress}
-    />
-  );
+function renderEntry(entry: CatalogEntry): ReactElement {
+  return typeof entry === 'string' ? <Heading of={entry} /> : <ProductRow item={entry} />;
 }
 
 interface CatalogListProps {
-  cart: Cart;
   search: ProductSearch;
-  /** Left out where repeating an order makes no sense. */
-  onRepeat?: (order: Order) => unknown;
+  onRepeated: () => void;
 }
 
-/** The catalog, a page at a time. Until something is searched for, the shop's usual products lead. */
-export function CatalogList({ cart, search, onRepeat }: CatalogListProps): ReactElement {
+export function CatalogList({ search, onRepeated }: CatalogListProps): ReactElement {
   const { t } = useTranslation();
-  const customerId = cart.book.customer.id;
-  const searchKey = JSON.stringify(search);
-  const [paged, setPaged] = useState({ searchKey, limit: PAGE_SIZE });
-  const limit = paged.searchKey === searchKey ? paged.limit : PAGE_SIZE;
-  const found = useLiveQuery(queries.products({ ...search, limit }));
-  const usual = useLiveQuery(queries.usualProducts(customerId));
-  const last = useLiveQuery(queries.lastOrder(customerId));
-  const browsing = !search.text && !search.categoryId && !search.brandId;
-  const entries = useMemo(
-    () => found.data && usual.data && usualFirst(browsing ? usual.data : [], found.data),
-    [browsing, found.data, usual.data],
+  const { customerId, amendOrderId } = useCartHandle().params;
+  const lastOrder = useLiveQuery(amendOrderId ? null : queries.lastOrder(customerId)).data;
+  const catalog = useCatalog(customerId, search);
+  const repeat = useMemo(
+    () => (lastOrder ? <RepeatRow order={lastOrder} onRepeated={onRepeated} /> : undefined),
+    [lastOrder, onRepeated],
   );
-
-  const failure = [found, usual, last].find(({ failed }) => failed);
-  if (failure) return <ErrorState onRetry={failure.retry} />;
-  const lastOrder = last.data;
-  if (!entries || lastOrder === undefined) return <LoadingState />;
-  const emptiness = browsing ? 'noProducts' : 'noMatch';
   return (
-    <List
-      items={entries}
-      keyOf={keyOf}
-      queryKey={searchKey}
-      rowHeight={84}
-      renderItem={(entry) =>
-        typeof entry === 'string' ? (
-          <SectionTitle title={t(`cart.${entry}`)} />
-        ) : (
-          <ProductRow cart={cart} item={entry} />
-        )
-      }
-      header={
-        browsing && lastOrder && onRepeat ? (
-          <RepeatRow order={lastOrder} onPress={() => onRepeat(lastOrder)} />
-        ) : undefined
-      }
-      empty={
-        <EmptyState
-          icon="product"
-          title={t(`cart.${emptiness}.title`)}
-          message={t(`cart.${emptiness}.message`)}
-        />
-      }
-      onEndReached={() =>
-        found.data?.length === limit && setPaged({ searchKey, limit: limit + PAGE_SIZE })
-      }
-    />
+    <Loaded result={catalog}>
+      {({ entries, searchKey, browsing }) => {
+        const emptiness = browsing ? 'noProducts' : 'noMatch';
+        return (
+          <List
+            items={entries}
+            keyOf={keyOf}
+            renderItem={renderEntry}
+            queryKey={searchKey}
+            rowHeight={84}
+            header={browsing ? repeat : undefined}
+            empty={
+              <EmptyState
+                icon="product"
+                title={t(`cart.${emptiness}.title`)}
+                message={t(`cart.${emptiness}.message`)}
+              />
+            }
+            onEndReached={catalog.showMore}
+          />
+        );
+      }}
+    </Loaded>
   );
 }

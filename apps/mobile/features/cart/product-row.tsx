@@ -1,21 +1,24 @@
 import type { CatalogProduct } from '@fob/device';
-import { type Id, type Line, type Pack, priceFor, schemesOnOffer } from '@fob/domain';
+import { type Id, type Pack, priceFor, schemesOnOffer } from '@fob/domain';
 import { Fragment, memo, type ReactElement } from 'react';
 import { LineSum } from '../orders/line-sum';
 import { GoodsRow, QuantityLine } from '../orders/quantity-line';
 import { useGoodsWords } from '../orders/use-goods-words';
+import { useCart, useCartHandle } from './cart-context';
 import { ProductBadges, type ProductNews } from './product-badges';
-import type { Cart, CartEdits } from './use-cart';
 
-interface RowProps extends ProductNews, Pick<CartEdits, 'count'> {
+interface RowProps extends ProductNews {
   priceGroupId: Id | null;
   reviewing: boolean;
 }
 
-const NO_LINES: readonly Line[] = [];
+/** Every change prices the whole cart afresh, so rows are compared by what they show. */
+function sameRow({ item, ...shown }: RowProps, { item: nextItem, ...next }: RowProps): boolean {
+  return item === nextItem && JSON.stringify(shown) === JSON.stringify(next);
+}
 
-/** Rows that are not in the cart get the same props on every tap, and so are not drawn again. */
-const Row = memo(function Row({ count, priceGroupId, reviewing, ...news }: RowProps): ReactElement {
+const Row = memo(function Row({ priceGroupId, reviewing, ...news }: RowProps): ReactElement {
+  const { count } = useCartHandle();
   const words = useGoodsWords();
   const { item, lines } = news;
   const { product } = item;
@@ -44,17 +47,17 @@ const Row = memo(function Row({ count, priceGroupId, reviewing, ...news }: RowPr
       <ProductBadges {...news} />
     </GoodsRow>
   );
-});
+}, sameRow);
 
 interface ProductRowProps {
-  cart: Cart;
   item: CatalogProduct;
   /** Adds each line's tax and total. */
   reviewing?: boolean;
 }
 
 /** A product with a stepper for its pieces and one for each of its packs. */
-export function ProductRow({ cart, item, reviewing = false }: ProductRowProps): ReactElement {
+export function ProductRow({ item, reviewing = false }: ProductRowProps): ReactElement {
+  const cart = useCart();
   const { id } = item.product;
   const lines = cart.bill.lines.filter(({ productId }) => productId === id);
   const hint = cart.hints.byProduct.get(id);
@@ -65,11 +68,10 @@ export function ProductRow({ cart, item, reviewing = false }: ProductRowProps): 
   return (
     <Row
       item={item}
-      lines={lines.length > 0 ? lines : NO_LINES}
+      lines={lines}
       offer={scheme?.name}
       hint={hint}
       giftName={giftId === id ? undefined : cart.productOf(giftId)?.product.name}
-      count={cart.count}
       priceGroupId={cart.book.customer.priceGroupId}
       reviewing={reviewing}
     />

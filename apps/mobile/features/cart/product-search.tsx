@@ -5,12 +5,10 @@ import { Keyboard } from 'react-native';
 import { buzz } from '../../platform/haptics';
 import { IconButton, SearchField, useToast } from '../../ui';
 import { useBarcodeReader } from '../scanner/use-barcode-reader';
-import type { CartEdits } from './use-cart';
 
 const SURELY_A_BARCODE = /^\d{8,}$/;
 
 interface ProductSearchProps {
-  cart: CartEdits;
   text: string;
   autoFocus: boolean;
   onChange: (text: string) => void;
@@ -19,7 +17,6 @@ interface ProductSearchProps {
 
 /** The search field. A keyboard-wedge scanner types a code into it and presses Enter. */
 export function ProductSearch({
-  cart,
   text,
   autoFocus,
   onChange,
@@ -27,7 +24,7 @@ export function ProductSearch({
 }: ProductSearchProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const { read, choice } = useBarcodeReader(cart, ({ product }) =>
+  const { read, choice } = useBarcodeReader(({ product }) =>
     toast(t('scanner.added', { name: product.name })),
   );
 

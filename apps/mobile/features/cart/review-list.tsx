@@ -1,22 +1,22 @@
+import type { CatalogProduct } from '@fob/device';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSyncStatus } from '../../app';
 import { Button, EmptyState, List, Notice, Stack, Text, useConfirm, useFormats } from '../../ui';
 import { BillTotals } from '../orders/bill-totals';
 import { useGoodsWords } from '../orders/use-goods-words';
+import { useCart, useCartHandle } from './cart-context';
 import { productIdsOf } from './cart-entries';
 import { NoteSheet } from './note-sheet';
 import { ProductRow } from './product-row';
-import type { Cart } from './use-cart';
 
 interface ReviewProps {
-  cart: Cart;
-  /** An amendment changes an order's goods only. */
-  takesNote: boolean;
   onBrowse: () => void;
 }
 
-function ReviewFooter({ cart, takesNote, onBrowse }: ReviewProps): ReactElement {
+function ReviewFooter({ onBrowse }: ReviewProps): ReactElement {
+  const cart = useCart();
+  const { change, params } = useCartHandle();
   const { t } = useTranslation();
   const formats = useFormats();
   const words = useGoodsWords();
@@ -29,7 +29,7 @@ function ReviewFooter({ cart, takesNote, onBrowse }: ReviewProps): ReactElement 
     const question = { title: t('cart.clear.title'), message: t('cart.clear.message') };
     if (!(await confirm({ ...question, confirmLabel: t('cart.clear.action'), danger: true })))
       return;
-    cart.change({ entries: [], note: '' });
+    change({ entries: [], note: '' });
     onBrowse();
   }
 
@@ -52,7 +52,7 @@ function ReviewFooter({ cart, takesNote, onBrowse }: ReviewProps): ReactElement 
         </Text>
       )}
       <Button kind="secondary" icon="add" label={t('cart.addProducts')} onPress={onBrowse} />
-      {takesNote && (
+      {params.amendOrderId === undefined && (
         <Button
           kind="quiet"
           icon="edit"
@@ -64,7 +64,7 @@ function ReviewFooter({ cart, takesNote, onBrowse }: ReviewProps): ReactElement 
       {writingNote && (
         <NoteSheet
           note={cart.note}
-          onSave={(note) => cart.change({ note })}
+          onSave={(note) => change({ note })}
           onClose={() => setWritingNote(false)}
         />
       )}
@@ -72,10 +72,12 @@ function ReviewFooter({ cart, takesNote, onBrowse }: ReviewProps): ReactElement 
   );
 }
 
+const renderLine = (item: CatalogProduct): ReactElement => <ProductRow reviewing item={item} />;
+
 /** What is in the cart, each line with its rate, tax and total, and the bill's totals. */
-export function ReviewList(props: ReviewProps): ReactElement {
+export function ReviewList({ onBrowse }: ReviewProps): ReactElement {
   const { t } = useTranslation();
-  const { cart, onBrowse } = props;
+  const cart = useCart();
   const forSale = cart.entries.filter((entry) => !cart.unavailable.includes(entry));
   const items = productIdsOf([...forSale, ...cart.bill.lines]).flatMap(
     (id) => cart.productOf(id) ?? [],
@@ -85,8 +87,8 @@ export function ReviewList(props: ReviewProps): ReactElement {
       items={items}
       keyOf={({ product }) => product.id}
       rowHeight={104}
-      renderItem={(item) => <ProductRow reviewing cart={cart} item={item} />}
-      footer={items.length > 0 ? <ReviewFooter {...props} /> : undefined}
+      renderItem={renderLine}
+      footer={items.length > 0 ? <ReviewFooter onBrowse={onBrowse} /> : undefined}
       empty={
         <EmptyState icon="cart" title={t('cart.empty.title')} message={t('cart.empty.message')}>
           <Button kind="secondary" icon="add" label={t('cart.addProducts')} onPress={onBrowse} />

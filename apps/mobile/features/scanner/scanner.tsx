@@ -14,29 +14,29 @@ import {
   Stack,
   themedStyles,
 } from '../../ui';
+import { useCart } from '../cart/cart-context';
 import { ProductRow } from '../cart/product-row';
-import type { Cart } from '../cart/use-cart';
 import { TotalBar } from '../orders/total-bar';
 import { NoCamera } from './no-camera';
 import { useBarcodeReader } from './use-barcode-reader';
 import { useScanGate } from './use-scan-gate';
 
 interface ScannerProps {
-  cart: Cart;
   onDone: () => void;
   onSearch: () => void;
 }
 
 /** Scans one barcode after another into the cart, with the last product and the total in view. */
-export default function Scanner({ cart, onDone, onSearch }: ScannerProps): ReactElement {
+export default function Scanner({ onDone, onSearch }: ScannerProps): ReactElement {
   const { t } = useTranslation();
+  const cart = useCart();
   const styles = useStyles();
   const access = useCameraAccess();
   const [failed, setFailed] = useState(false);
   const [torch, setTorch] = useState(false);
   const passes = useScanGate();
   const [last, setLast] = useState<BarcodeMatch | 'unknown' | null>(null);
-  const { read, choice } = useBarcodeReader(cart, setLast);
+  const { read, choice } = useBarcodeReader(setLast);
 
   async function scan(code: string): Promise<void> {
     if (!passes(code) || choice || (await read(code))) return;
@@ -88,7 +88,7 @@ export default function Scanner({ cart, onDone, onSearch }: ScannerProps): React
       </View>
       <ScrollView style={styles.result} keyboardShouldPersistTaps="handled">
         {last && last !== 'unknown' ? (
-          <ProductRow key={last.product.id} cart={cart} item={last} />
+          <ProductRow item={last} />
         ) : (
           <Stack padded>
             {last ? (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../app';
 import { buzz } from '../../platform/haptics';
 import { OptionSheet } from '../../ui';
-import type { CartEdits } from '../cart/use-cart';
+import { useCartHandle } from '../cart/cart-context';
 
 interface BarcodeReader {
   /** Adds one of what the code stands for. False when the catalog does not have it. */
@@ -15,11 +15,9 @@ interface BarcodeReader {
 }
 
 /** Turns a barcode into a cart line, for the camera and for a keyboard-wedge scanner alike. */
-export function useBarcodeReader(
-  { count }: CartEdits,
-  onAdded: (match: BarcodeMatch) => void,
-): BarcodeReader {
+export function useBarcodeReader(onAdded: (match: BarcodeMatch) => void): BarcodeReader {
   const { t } = useTranslation();
+  const { count } = useCartHandle();
   const device = useDevice();
   const [rivals, setRivals] = useState<BarcodeMatch[]>([]);
 
