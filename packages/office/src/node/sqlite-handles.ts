@@ -95,6 +95,8 @@ export function handlesOnFile(path: string): Handles {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma(`cache_size = -${WRITER_CACHE_KIB}`);
+  // A statement of many rows keeps an undo log, which would otherwise go to a temporary file.
+  database.pragma('temp_store = MEMORY');
   database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   database.pragma(`journal_size_limit = ${WAL_LIMIT_BYTES}`);
   // SQLite's own waiting would stop the event loop. See `whenUnlocked`.

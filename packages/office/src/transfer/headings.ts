@@ -13,6 +13,7 @@ import { cleanText, wordKey, wordKeys } from './words';
 
 const SAMPLES_PER_COLUMN = 3;
 const SAMPLE_CHARS = 80;
+const HEADING_CHARS = 200;
 
 /** The user's word on one column, named by its heading or its position. Null leaves it out. */
 export interface ColumnChoice {
@@ -65,7 +66,7 @@ export class Headings {
   layout({ rows, text }: Sheet): Layout {
     const header = this.headerOf(rows);
     if (!header) return { columns: [], dataRows: [], problems: [{ code: 'empty_file' }] };
-    const headings = header.cells.map((cell) => cleanText(textOf(cell)));
+    const headings = header.cells.map((cell) => cleanText(textOf(cell).slice(0, HEADING_CHARS)));
     const dataRows = rows.slice(rows.indexOf(header) + 1);
     const problems: ImportProblem[] = [];
     const fields = this.assign(headings, problems);

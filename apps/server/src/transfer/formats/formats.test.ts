@@ -68,6 +68,8 @@ describe('reading CSV', () => {
   });
 
   it('stops at the limits', () => {
+    expect(() => csv('\n'.repeat(3_000_000))).toThrow('too_many_rows');
+    expect(() => csv(','.repeat(3_000_000))).toThrow('too_many_columns');
     expect(() => csv('a\n'.repeat(IMPORT_LIMITS.rows * 2))).toThrow('too_many_rows');
     expect(() => csv('a,'.repeat(IMPORT_LIMITS.columns + 1))).toThrow('too_many_columns');
   });

@@ -3,9 +3,12 @@ import { type Sheet, UnreadableFile } from '@fob/office';
 import { IMPORT_LIMITS } from '@fob/protocol';
 import Papa from 'papaparse';
 import { unguardFormula } from './formula-guard';
-import { RowCollector } from './row-collector';
+import { refuse, RowCollector } from './row-collector';
 
 const SEPARATORS = [',', ';', '\t', '|'];
+/** Twice a spreadsheet's last row, since some programs save every empty one. */
+const MAX_LINES = 2 * 1024 * 1024;
+const MAX_LINE_CHARS = 1024 * 1024;
 const SAMPLE_LINES = 100;
 const SAMPLE_CHARS = 64 * 1024;
 
@@ -44,6 +47,16 @@ function closeUpQuotes(text: string, separator: string): string {
   return text.replace(quotedCell, '$1$2');
 }
 
+/** Papa would spend seconds on millions of empty lines, or on one endless line. */
+function checkLines(text: string): void {
+  for (let start = 0, count = 1; start < text.length; count++) {
+    const next = text.indexOf('\n', start) + 1 || text.length;
+    if (count > MAX_LINES) refuse('too_many_rows', IMPORT_LIMITS.rows);
+    if (next - start > MAX_LINE_CHARS) refuse('too_many_columns', IMPORT_LIMITS.columns);
+    start = next;
+  }
+}
+
 export function readCsv(bytes: Uint8Array, encodingLabel: string, score: HeadingScore): Sheet {
   const encoding = normalizeEncoding(encodingLabel);
   if (encoding === null || encoding === 'replacement') {
@@ -51,6 +64,7 @@ export function readCsv(bytes: Uint8Array, encodingLabel: string, score: Heading
   }
   // Papa takes one kind of line end for a whole file, and edited files mix them.
   const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
+  checkLines(text);
   const separator = findSeparator(text, score);
   const collector = new RowCollector();
   let number = 0;
