@@ -140,8 +140,9 @@ export class Tally {
     const taken = [...sold.taken];
     for (const { line, unitsMilli } of parts) taken[line] = (taken[line] ?? NaN) + unitsMilli;
     if (taken.some((units, i) => !sold.lines[i] || !(units <= unitsSold(sold.lines[i])))) return;
+    const day = posting.day > sold.day ? posting.day : sold.day;
     sold.lines.forEach((line, i) => {
-      this.sell(posting, creditFor(line, sold.taken[i]!) - creditFor(line, taken[i]!));
+      this.sell({ ...posting, day }, creditFor(line, sold.taken[i]!) - creditFor(line, taken[i]!));
     });
     sold.taken = taken;
   }
@@ -153,7 +154,7 @@ export class Tally {
       line: i,
       unitsMilli: unitsSold(line) - sold.taken[i]!,
     }));
-    this.takeBack(invoiceId, rest, { ...sold, day: day > sold.day ? day : sold.day });
+    this.takeBack(invoiceId, rest, { ...sold, day });
   }
 
   private post({ customerId, userId, day, amountMinor, cash }: Paid): void {

@@ -197,6 +197,22 @@ describe('old history', () => {
     expect(await phone.balance('karim')).toBe(0);
   });
 
+  it('never takes a credit note from an invoice that a phone holds', async () => {
+    const field = await Field.open();
+    const { fx } = field;
+    const sale = await fx.order('karim', { salt: 2 });
+    const lines = [{ line: 0, unitsMilli: 1000, damaged: false }];
+    const credit = fx.command('invoice.return', {
+      invoiceId: sale.id,
+      customerId: 'karim',
+      lines,
+      reason: '',
+    });
+    await fx.send(fx.booker, sale, { ...credit, day: '2020-01-01' });
+    const phone = await field.phone();
+    expect((await phone.device.read(queries.invoice(sale.id)))?.returnableMilli).toEqual([1000]);
+  });
+
   it('is fetched for a statement or a report, with unsent work added', async () => {
     const { phone } = await afterFiveMonths();
     await phone.pay('karim', 1000);
@@ -296,6 +312,17 @@ describe('restores', () => {
     await maintain(field.office, field.fx.companyId);
     await phone.sync();
     expect(kept()).toBe(0);
+  });
+
+  it('flags an order that repeats the number of a delivery’s invoice', async () => {
+    const { fx } = await Field.open();
+    const billed = await fx.order('karim', { salt: 1 });
+    const { items, terms, totalMinor, number } = billed.payload;
+    const goods = { customerId: 'karim', items, terms, totalMinor };
+    const waiting = fx.command('order.book', { ...goods, deliverLater: true });
+    const delivery = fx.command('order.deliver', { ...goods, orderId: waiting.id, number });
+    const verdicts = await fx.send(fx.booker, waiting, delivery, billed);
+    expect(verdicts[2]).toMatchObject({ flags: [{ code: 'duplicate_number' }] });
   });
 
   it('moves a restored phone past the numbers that it had used', async () => {

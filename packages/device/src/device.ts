@@ -71,11 +71,14 @@ export async function openDevice(options: DeviceOptions): Promise<Device> {
 
   return {
     async submit<K extends CommandKind>(submission: SubmissionOf<K>) {
-      const result = await store.write((db) =>
+      const { result, queued } = await store.write((db) =>
         submitCommand(db, userId, clock.now(), submission as Submission),
       );
-      await board.refresh();
-      if (result.ok) sync.wake();
+      if (queued) {
+        // Counting the queue again would make booking slower the longer the phone is offline.
+        board.set({ pending: board.current.pending + 1 });
+        sync.wake();
+      }
       return result as SubmitResult<K>;
     },
     async preview<K extends CommandKind>(submission: SubmissionOf<K>) {

@@ -145,14 +145,15 @@ export async function submitCommand(
   userId: Id,
   now: EpochMs,
   submission: Submission,
-): Promise<SubmitResult> {
+): Promise<{ result: SubmitResult; queued: boolean }> {
+  const { clearDraft } = submission;
   let result = await earlierResult(db, submission);
+  const isNew = result === undefined;
   if (!result) {
     const judged = await judge(db, userId, now, submission);
     if (judged.ok) await enqueue(db, judged);
     result = resultOf(judged);
   }
-  if (result.ok && submission.clearDraft !== undefined)
-    await removeDraft(db, submission.clearDraft);
-  return result;
+  if (result.ok && clearDraft !== undefined) await removeDraft(db, clearDraft);
+  return { result, queued: isNew && result.ok };
 }

@@ -1,4 +1,4 @@
-import { matchesSearch, type Product, RECORD_DEFAULTS, searchKey } from '@fob/domain';
+import { matchesSearch, type Product, RECORD_DEFAULTS, searchKey, searchWords } from '@fob/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { queries } from '.';
@@ -76,7 +76,7 @@ it('follows a product that is renamed, given another barcode, withdrawn and brou
 });
 
 it('finds what a plain scan would, for rare and common words and for any punctuation', async () => {
-  const words = ['tea', 'چائے', '7"', '50%', 'a_b', 'x*', 'NOT', "o'k", 'masala', '😀😀😀', '(1)'];
+  const words = ['tea', 'چائے', '7"', '50%', 'a_b', 'x*', 'NOT', "o'k", 'masala', '😀😀😀', '[1]?'];
   const products = Array.from({ length: 3000 }, (_, i) =>
     product(`S${i}`, `${words[i % 2]} ${words[i % 11]} ${words[i % 7]} ${i % 300}g`, {
       categoryId: `c${i % 3}`,
@@ -106,6 +106,8 @@ it('finds what a plain scan would, for rare and common words and for any punctua
           (brandId ?? one.brandId) === one.brandId,
       )
       .filter((one) => matchesSearch(keyOf(one), text));
+    const starts = (one: Product) => Number(keyOf(one).startsWith(searchWords(text)[0] ?? ''));
+    wanted.sort((a, b) => starts(b) - starts(a));
     expect(await find({ text, categoryId, brandId, limit })).toEqual(
       wanted.slice(0, limit).map(({ id }) => id),
     );

@@ -16,8 +16,11 @@ export interface ProductSearch {
  * Up to this many matches of the text index are sorted. With more, the words are so common that
  * walking the catalog in name order fills the page sooner.
  */
-const SORTED_MATCHES = 1000;
+const SORTED_MATCHES = 400;
 const MAX_WORDS = 8;
+const MAX_CHARS = 200;
+const LAST_CHARACTER = '\u{10ffff}';
+const BY_NAME: Test = ['products indexed by productsByName'];
 
 /** Trigrams that between them cover the word, quoted for the text index. A short word has none. */
 function trigramsOf(word: string): string[] {
@@ -43,29 +46,55 @@ async function fewCandidates(db: Db, words: string[]): Promise<string | undefine
   return found && found.count < SORTED_MATCHES ? found.list : undefined;
 }
 
-/** Active products in name order. */
-export async function findProducts(db: Db, search: ProductSearch): Promise<Stored<'products'>[]> {
-  const { text = '', categoryId, brandId, limit = 50 } = search;
-  // SQLite would read a NUL as the end of the text.
-  const words = searchWords(text.replaceAll('\0', ' ')).slice(0, MAX_WORDS);
-  const candidates = await fewCandidates(db, words);
-  const clauses: [text: string, value: string | null | undefined][] = [
-    ['and categoryId = ?', categoryId],
-    ['and brandId = ?', brandId],
-    ...words.map((word): [string, string] => ['and instr(searchKey, ?)', word]),
-  ];
-  const tests = clauses.filter((test): test is [string, string] => Boolean(test[1]));
-  const searched = candidates
-    ? 'json_each(?) cross join products on n = value'
-    : 'products indexed by productsByName';
+/** A condition in SQL, with its values. */
+type Test = [text: string, ...values: string[]];
+
+function selectProducts(
+  db: Db,
+  [source, ...given]: Test,
+  tests: Test[],
+  limit: number,
+): Promise<Stored<'products'>[]> {
   return rowsOf(
     db,
     `select * from products where n in (
-      select n from ${searched} where active = 1 ${tests.map(([test]) => test).join(' ')}
+      select n from ${source} where active = 1 ${tests.map(([text]) => `and ${text}`).join(' ')}
       order by searchKey limit ?)
     order by searchKey`,
-    ...(candidates ? [candidates] : []),
-    ...tests.map(([, value]) => value),
+    ...given,
+    ...tests.flatMap(([, ...values]) => values),
     limit,
   );
+}
+
+/** Active products in name order, those that start with the first word before the others. */
+export async function findProducts(db: Db, search: ProductSearch): Promise<Stored<'products'>[]> {
+  const { text = '', categoryId, brandId, limit = 50 } = search;
+  // SQLite would read a NUL as the end of the text.
+  const words = searchWords(text.slice(0, MAX_CHARS).replaceAll('\0', ' ')).slice(0, MAX_WORDS);
+  // The plus stops SQLite from planning the statement again for each pattern.
+  const tests = words.map((word): Test => [
+    '+searchKey glob ?',
+    `*${word.replace(/[*?[]/g, '[$&]')}*`,
+  ]);
+  if (categoryId) tests.unshift(['categoryId = ?', categoryId]);
+  if (brandId) tests.unshift(['brandId = ?', brandId]);
+
+  const [first] = words;
+  if (first === undefined) return selectProducts(db, BY_NAME, tests, limit);
+  const range = [first, first + LAST_CHARACTER];
+  const starting = await selectProducts(
+    db,
+    BY_NAME,
+    [['searchKey between ? and ?', ...range], ...tests],
+    limit,
+  );
+  if (starting.length === limit) return starting;
+
+  const candidates = await fewCandidates(db, words);
+  const source: Test = candidates
+    ? ['json_each(?) cross join products on n = value', candidates]
+    : BY_NAME;
+  const others: Test[] = [...tests, ['searchKey not between ? and ?', ...range]];
+  return [...starting, ...(await selectProducts(db, source, others, limit - starting.length))];
 }

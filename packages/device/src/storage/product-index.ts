@@ -1,7 +1,7 @@
 import { barcodeKey, type Id, type Pack, searchKey } from '@fob/domain';
 import { type Cell, COLUMNS } from '@fob/protocol';
-import { CompiledQuery, sql } from 'kysely';
-import { listOf, upsertStatement } from './statement';
+import { sql } from 'kysely';
+import { listOf, upsertInto, upsertRows } from './statement';
 import type { Db } from './schema';
 
 const FIELDS = COLUMNS.products.map(({ name }) => name);
@@ -9,7 +9,7 @@ const [ID, NAME, SKU, BARCODE, PACKS] = ['id', 'name', 'sku', 'barcode', 'packs'
   FIELDS.indexOf(field),
 ) as [number, number, number, number, number];
 
-const UPSERT = upsertStatement('products', [...FIELDS, 'searchKey']);
+const UPSERT = upsertInto('products', [...FIELDS, 'searchKey']);
 
 /** The `pack` of a product's own barcode. */
 export const NO_PACK = '';
@@ -32,7 +32,7 @@ export async function upsertProducts(db: Db, rows: Cell[][]): Promise<void> {
   const ids = rows.map((cells) => cells[ID] as Id);
   const keyed = rows.map((cells) => [...cells, searchKey(`${cells[NAME]} ${cells[SKU]}`)]);
   await unindex(db, ids);
-  await db.executeQuery(CompiledQuery.raw(UPSERT, [JSON.stringify(keyed)]));
+  await upsertRows(db, UPSERT, keyed);
   await sql`insert into productText (rowid, searchKey)
     select n, searchKey from products where id in ${listOf(ids)} and active = 1 order by n`.execute(
     db,

@@ -1,6 +1,13 @@
 import type { Company, Id, Records, TableName } from '@fob/domain';
-import { type Cell, COLUMNS, fromStored, type Stored, type TableChanges } from '@fob/protocol';
-import { LIST, rowsOf, upsertStatement } from './statement';
+import {
+  type Cell,
+  COLUMNS,
+  fromStored,
+  type Stored,
+  TABLE_NAMES,
+  type TableChanges,
+} from '@fob/protocol';
+import { LIST, rowsOf, type Upsert, upsertInto, upsertRows } from './statement';
 import { clearProducts, removeProducts, upsertProducts } from './product-index';
 import type { Db } from './schema';
 
@@ -46,18 +53,18 @@ export async function readCompany(db: Db): Promise<Company> {
   return company;
 }
 
-const upserts = new Map<TableName, string>();
-
-async function upsertRows(db: Db, table: TableName, rows: Cell[][]): Promise<void> {
-  if (table === 'products') return upsertProducts(db, rows);
-  const statement =
-    upserts.get(table) ??
-    upsertStatement(
+const UPSERTS = Object.fromEntries(
+  TABLE_NAMES.map((table) => [
+    table,
+    upsertInto(
       table,
       COLUMNS[table].map(({ name }) => name),
-    );
-  upserts.set(table, statement);
-  await rowsOf(db, statement, JSON.stringify(rows));
+    ),
+  ]),
+) as Record<TableName, Upsert>;
+
+function putRows(db: Db, table: TableName, rows: Cell[][]): Promise<void> {
+  return table === 'products' ? upsertProducts(db, rows) : upsertRows(db, UPSERTS[table], rows);
 }
 
 async function removeRows(db: Db, table: TableName, ids: Id[]): Promise<void> {
@@ -69,7 +76,7 @@ async function removeRows(db: Db, table: TableName, ids: Id[]): Promise<void> {
 export async function applyChanges(db: Db, changes: Iterable<TableChanges>): Promise<void> {
   for (const { table, rows, removed = [] } of changes) {
     if (removed.length > 0) await removeRows(db, table, removed);
-    if (rows.length > 0) await upsertRows(db, table, rows);
+    if (rows.length > 0) await putRows(db, table, rows);
   }
 }
 

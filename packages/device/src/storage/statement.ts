@@ -18,15 +18,29 @@ export function listOf<T extends string | number>(values: readonly T[]): RawBuil
   return sql<T>`(select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/**
- * Takes one parameter: a JSON array of rows, each an array of cells. Besides sparing the phone a
- * statement for each row, JSON keeps large amounts exact, which its driver would bind as floats.
- */
-export function upsertStatement(table: string, columns: readonly string[]): string {
+export interface Upsert {
+  /** Takes the cells of one row. */
+  one: string;
+  /** Takes a JSON array of rows, each an array of cells: a phone's statements are slow one by one. */
+  many: string;
+}
+
+/** The first column is the id. Tables are strict, so an amount bound as a float is stored whole. */
+export function upsertInto(table: string, columns: readonly string[]): Upsert {
   const names = columns.map((name) => `"${name}"`);
-  const cells = columns.map((_, index) => `value ->> ${index}`);
   const updates = names.slice(1).map((name) => `${name} = excluded.${name}`);
-  return `insert into "${table}" (${names.join(', ')})
-    select ${cells.join(', ')} from jsonb_each(?) where true
+  const from = (source: string): string =>
+    `insert into "${table}" (${names.join(', ')}) ${source}
     on conflict (id) do update set ${updates.join(', ')}`;
+  const cells = columns.map((_, index) => `value ->> ${index}`);
+  return {
+    one: from(`values (${columns.map(() => '?').join(', ')})`),
+    many: from(`select ${cells.join(', ')} from jsonb_each(?) where true`),
+  };
+}
+
+export async function upsertRows(db: Db, { one, many }: Upsert, rows: Cell[][]): Promise<void> {
+  const [only] = rows;
+  if (only && rows.length === 1) await rowsOf(db, one, ...only);
+  else await rowsOf(db, many, JSON.stringify(rows));
 }

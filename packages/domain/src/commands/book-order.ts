@@ -25,6 +25,11 @@ function invoiceOf(command: Booking, context: Context): Invoice {
   };
 }
 
+/** An order that is billed at once shares its series with the invoices of deliveries. */
+function numberedIn({ deliverLater }: Booking['payload']): 'orders' | 'invoices' {
+  return deliverLater ? 'orders' : 'invoices';
+}
+
 /** Takes an order and, unless it is to be delivered later, bills it under the same id and number. */
 export const bookOrder: Rule<'order.book'> = {
   selfContained: true,
@@ -33,13 +38,13 @@ export const bookOrder: Rule<'order.book'> = {
   prefetch: ({ payload }, context) => [
     ...shopNeeds(payload.customerId),
     ...productNeeds(payload),
-    ...numberNeeds(context, 'orders', payload.number),
+    ...numberNeeds(context, numberedIn(payload), payload.number),
   ],
 
   check: (command, facts, context) =>
     checkAtShop(facts, context, command.payload.customerId, (customer) => [
       ...saleFindings(command, customer, facts, context),
-      ...numberFindings(facts, context, 'orders', command.payload.number),
+      ...numberFindings(facts, context, numberedIn(command.payload), command.payload.number),
     ]),
 
   effects(command, facts, context) {

@@ -23,10 +23,14 @@ function creditFor(facts: Facts, invoice: Invoice, lines: ReturnedLine[]): Bill 
 
 function creditingDetails(
   invoice: Invoice,
-): Pick<Invoice, 'orderId' | 'ofInvoiceId' | 'dueDay' | 'terms'> {
+  when: Pick<Invoice, 'day' | 'at'>,
+): Pick<Invoice, 'day' | 'at' | 'orderId' | 'ofInvoiceId' | 'dueDay' | 'terms'> {
   // The schemes are already in the prices that are credited.
   const { schemes: _schemes, ...terms } = invoice.terms;
-  return { orderId: invoice.orderId, ofInvoiceId: invoice.id, dueDay: null, terms };
+  // Never before the invoice, whatever a clock said: a phone that holds one must hold its credits.
+  const day = when.day < invoice.day ? invoice.day : when.day;
+  const at = Math.max(when.at, invoice.at);
+  return { day, at, orderId: invoice.orderId, ofInvoiceId: invoice.id, dueDay: null, terms };
 }
 
 /** Takes goods back against an invoice, with a credit note. */
@@ -48,7 +52,7 @@ export const returnGoods: Rule<'invoice.return'> = {
     const bill = invoice && creditFor(facts, invoice, lines);
     if (!invoice || !bill) return [];
     const record = shopRecord(command, context, customerId);
-    const details = { ...creditingDetails(invoice), number, note: reason };
+    const details = { ...creditingDetails(invoice, command), number, note: reason };
     return [
       ...invoiceEffects({ ...record, ...bill, ...details, kind: 'creditNote' }, facts, context),
       ...visitEffects(record, context),
@@ -83,12 +87,10 @@ export const voidInvoice: Rule<'invoice.void'> = {
     const voiding: Invoice = {
       ...invoice,
       ...bill,
-      ...creditingDetails(invoice),
+      ...creditingDetails(invoice, { day, at }),
       id: voidId(invoice.id),
       kind: 'void',
       number: `${invoice.number}-V`,
-      day: day < invoice.day ? invoice.day : day,
-      at: Math.max(at, invoice.at),
       note: payload.reason,
     };
     return invoiceEffects(voiding, facts, context);
