@@ -49,10 +49,16 @@ export function Chip({
 }
 
 /** One line of chips that scrolls sideways, from edge to edge. */
-export function ChipBar({ children }: { children: ReactNode }): ReactElement {
+export function ChipBar({
+  hidden,
+  children,
+}: {
+  hidden?: boolean;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   return (
-    <View>
+    <View style={hidden && styles.hidden}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -120,6 +126,8 @@ const useStyles = themedStyles((colors) => ({
   grow: { flexGrow: 1 },
   selected: { backgroundColor: colors.cobalt, borderColor: colors.cobalt },
   label: { flexShrink: 1 },
+  // Not `display: none`, under which a phone would take away a chip's open sheet too.
+  hidden: { height: 0, overflow: 'hidden' },
   bar: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: 2 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
 }));

@@ -17,13 +17,8 @@ const COVER: CSSProperties = {
 };
 
 /** The browser's date input lies unseen over the box, which shows the day in the app's language. */
-export function DayPicker({
-  value,
-  onChange,
-  min,
-  max,
-  ...labelling
-}: DayPickerProps): ReactElement {
+export function DayPicker(props: DayPickerProps): ReactElement {
+  const { value, onChange, min, max, ...labelling } = props;
   const { t } = useTranslation();
   const formats = useFormats();
   const [focused, setFocused] = useState(false);

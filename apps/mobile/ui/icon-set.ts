@@ -11,7 +11,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -21,7 +20,6 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
@@ -53,7 +51,6 @@ import Server from 'lucide-react-native/icons/server';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -90,7 +87,6 @@ export const ICONS = {
   email: Mail,
   error: CircleAlert,
   expense: Fuel,
-  filter: SlidersHorizontal,
   forward: ArrowRight,
   gift: Gift,
   info: Info,
@@ -100,13 +96,11 @@ export const ICONS = {
   lock: Lock,
   message: MessageCircle,
   minus: Minus,
-  more: Ellipsis,
   next: ChevronRight,
   offline: CloudOff,
   payment: HandCoins,
   pending: Clock,
   phone: Phone,
-  previous: ChevronLeft,
   printer: Printer,
   product: Package,
   receipt: ReceiptText,
@@ -138,7 +132,6 @@ export const MIRRORED_ICONS: ReadonlySet<IconName> = new Set([
   'back',
   'forward',
   'next',
-  'previous',
   'returns',
   'signOut',
   'delivery',

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { Arch } from './arch';
 import type { IconName } from './icon-set';
 import { Text } from './text';
@@ -65,6 +65,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.tile,
     backgroundColor: colors.glaze,
   },
-  cell: { flexGrow: 1, flexBasis: '40%' },
+  // Large text takes the grid down to one column, before a word would have to break.
+  cell: { flexGrow: 1, flexBasis: '40%', minWidth: 112 * PixelRatio.getFontScale() },
   tight: { gap: 0 },
 }));

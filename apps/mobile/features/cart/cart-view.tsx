@@ -1,24 +1,12 @@
-import { queries } from '@fob/device';
-import type { Id } from '@fob/domain';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLiveQuery } from '../../app';
-import {
-  Chip,
-  ChipBar,
-  Notice,
-  Screen,
-  Stack,
-  useKeyboardShown,
-  Divider,
-  joinParts,
-} from '../../ui';
+import { Divider, joinParts, Notice, Screen, Stack } from '../../ui';
 import { useGoodsWords } from '../orders/use-goods-words';
+import { CartChips, type Filters } from './cart-chips';
 import { useCart, useCartHandle } from './cart-context';
 import { counted } from './cart-entries';
 import { CartFooter } from './cart-footer';
 import { CatalogList } from './catalog-list';
-import { FilterChip } from './filter-chip';
 import { ProductSearch } from './product-search';
 import { ReviewList } from './review-list';
 
@@ -28,11 +16,7 @@ interface CartViewProps {
   onScan: () => void;
 }
 
-interface Search {
-  text: string;
-  categoryId: Id | null;
-  brandId: Id | null;
-}
+type Search = Filters & { text: string };
 
 const EVERYTHING: Search = { text: '', categoryId: null, brandId: null };
 
@@ -55,16 +39,14 @@ function LeftOut(): ReactElement | null {
 export function CartView({ searching, onScan }: CartViewProps): ReactElement {
   const { t } = useTranslation();
   const cart = useCartHandle();
-  const lookups = useLiveQuery(queries.lookups()).data;
-  const keyboardShown = useKeyboardShown();
   const [search, setSearch] = useState(EVERYTHING);
   const [reviewing, setReviewing] = useState(!searching && cart.current().entries.length > 0);
   const amending = cart.params.amendOrderId !== undefined;
 
-  function browse(change: Partial<Search>): void {
+  const browse = useCallback((change: Partial<Search>) => {
     setSearch((before) => ({ ...before, ...change }));
     setReviewing(false);
-  }
+  }, []);
 
   const review = useCallback(() => {
     cart.change({ entries: counted(cart.current().entries) });
@@ -85,30 +67,13 @@ export function CartView({ searching, onScan }: CartViewProps): ReactElement {
         onChange={(text) => browse({ text })}
         onScan={onScan}
       />
-      {!keyboardShown && (
-        <ChipBar>
-          <Chip
-            kind="checkbox"
-            label={t('cart.inCart')}
-            selected={reviewing}
-            onPress={() => (reviewing ? browse({}) : review())}
-          />
-          <FilterChip
-            label={t('cart.category')}
-            allLabel={t('cart.allCategories')}
-            choices={lookups?.categories ?? []}
-            value={search.categoryId}
-            onChange={(categoryId) => browse({ categoryId })}
-          />
-          <FilterChip
-            label={t('cart.brand')}
-            allLabel={t('cart.allBrands')}
-            choices={lookups?.brands ?? []}
-            value={search.brandId}
-            onChange={(brandId) => browse({ brandId })}
-          />
-        </ChipBar>
-      )}
+      <CartChips
+        categoryId={search.categoryId}
+        brandId={search.brandId}
+        reviewing={reviewing}
+        onReview={review}
+        onBrowse={browse}
+      />
       <Divider />
       <LeftOut />
       {reviewing ? (

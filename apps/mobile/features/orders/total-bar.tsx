@@ -43,6 +43,6 @@ export function TotalBar({ caption, totalMinor, onPress, children }: TotalBarPro
 }
 
 const styles = StyleSheet.create({
-  figures: { minWidth: 132, minHeight: TARGET, justifyContent: 'center' },
+  figures: { minWidth: 116, minHeight: TARGET, justifyContent: 'center' },
   action: { flexGrow: 1 },
 });
