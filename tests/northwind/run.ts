@@ -6,6 +6,7 @@ import { join, resolve } from 'node:path';
 import { queries } from '@fob/device';
 import { type Id, ONE, sumOf } from '@fob/domain';
 import Papa from 'papaparse';
+import writeWorkbook from 'write-excel-file/node';
 import { HttpPhone } from '../support/http-phone';
 import { DEMO, runCli, startServer, type TestServer } from '../support/server';
 
@@ -33,20 +34,43 @@ function rowsOf(name: string): Row[] {
   return Papa.parse<Row>(text, { header: true, skipEmptyLines: true }).data;
 }
 
+async function savedOtherwise(rows: Row[]): Promise<(string | Buffer)[]> {
+  const table = [
+    Object.keys(rows[0]!).map((heading) => heading.toUpperCase()),
+    ...rows.map((row) => Object.values(row)),
+  ];
+  const withPrices = <T>(spell: (price: string) => T) =>
+    table.map((cells) => cells.map((cell) => (/^\d+\.\d\d$/.test(cell) ? spell(cell) : cell)));
+  const inArabic = (price: string) =>
+    price.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[Number(digit)]!).replace('.', '٫');
+  return [
+    `Northwind Traders\n\n${Papa.unparse(
+      withPrices((price) => price.replace('.', ',')),
+      { delimiter: ';', newline: '\n' },
+    )}`,
+    Buffer.from(`\uFEFF${Papa.unparse(withPrices(inArabic), { delimiter: '\t' })}`, 'utf16le'),
+    await writeWorkbook(withPrices(Number)).toBuffer(),
+  ];
+}
+
 class Company {
   constructor(
     readonly server: TestServer,
     readonly id: string,
   ) {}
 
-  /** Imports one of the files with further columns, and then again to see that nothing changes. */
+  /** Imports one of the files with further columns. Saved in any other way, it then changes nothing. */
   async import(kind: string, columns: Row): Promise<void> {
     const rows = rowsOf(`${kind}.csv`).map((row) => ({ ...row, ...columns }));
-    const file = join(this.server.env.DATA_DIR!, `${kind}.csv`);
-    writeFileSync(file, Papa.unparse(rows));
-    const run = () => this.server.cli('import', kind, file, '--company', this.id);
-    assert.match(await run(), new RegExp(`${rows.length} added, 0 changed`));
-    assert.match(await run(), new RegExp(`0 added, 0 changed, ${rows.length} unchanged`));
+    const run = (content: string | Buffer): Promise<string> => {
+      const file = join(this.server.env.DATA_DIR!, kind);
+      writeFileSync(file, content);
+      return this.server.cli('import', kind, file, '--company', this.id);
+    };
+    assert.match(await run(Papa.unparse(rows)), new RegExp(`${rows.length} added, 0 changed`));
+    for (const content of await savedOtherwise(rows)) {
+      assert.match(await run(content), new RegExp(`0 added, 0 changed, ${rows.length} unchanged`));
+    }
   }
 
   async export<T = Row>(kind: string): Promise<T[]> {

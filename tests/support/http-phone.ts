@@ -19,7 +19,11 @@ export class HttpPhone {
     path = ':memory:',
   ): Promise<HttpPhone> {
     const phone = new HttpPhone();
-    let tokens = await signIn(serverUrl, account.email, account.password);
+    let tokens: oidc.TokenEndpointResponse & oidc.TokenEndpointResponseHelpers = await signIn(
+      serverUrl,
+      account.email,
+      account.password,
+    );
     phone.accessToken = tokens.access_token;
     async function refresh(): Promise<string> {
       tokens = await oidc.refreshTokenGrant(await discover(serverUrl), tokens.refresh_token!);

@@ -27,8 +27,6 @@ import {
 import { Argument, type Command, Option } from 'commander';
 import { requireCompany, withExistingBooks } from '../storage/existing';
 import { UsageError } from '../usage-error';
-import { writeTable } from './formats/write-table';
-import { importFile } from './import-file';
 import { findingLines, resultLines } from './report-text';
 
 interface ImportFlags {
@@ -88,6 +86,8 @@ async function runImport(
 ): Promise<void> {
   const choices = map.map((mapping) => choiceOf(kind, mapping));
   const bytes = await readUpToLimit(path);
+  // Loaded here, so that the other commands start without the file formats.
+  const { importFile } = await import('./import-file');
   const report = await withExistingBooks(async (office) => {
     await requireCompany(office, company);
     const options = { ...flags, kind, choices, fileName: basename(path), onProgress: showProgress };
@@ -108,6 +108,7 @@ async function print(table: ExportTable, format: ExportFormat): Promise<void> {
   if (format === 'xlsx' && process.stdout.isTTY) {
     throw new UsageError(`A workbook is not text. Send it to a file: > ${table.name}.xlsx`);
   }
+  const { writeTable } = await import('./formats/write-table');
   await pipeline(writeTable(table, format), process.stdout, { end: false }).catch(
     (error: NodeJS.ErrnoException) => {
       // A reader such as `head` has seen enough.
