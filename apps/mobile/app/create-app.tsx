@@ -12,11 +12,10 @@ import { monitoring } from './monitoring';
 import { Session } from './session/session';
 
 /** Starts the app's work as the bundle loads, and returns the component that shows it. */
-export function createApp(): ComponentType {
+export function createApp(session = new Session()): ComponentType {
   // First, so that a crash during the start is reported too.
   monitoring.leaveCrumb('Started', {});
   beginLaunch();
-  const session = new Session();
   defineBackgroundSync(() => session.syncInBackground());
   // The database opens while the fonts load.
   void session.start();

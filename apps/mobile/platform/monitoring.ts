@@ -1,3 +1,5 @@
+// Bugsnag listens to NetInfo, which must be configured before anyone does.
+import './network';
 import type { Client, Event } from '@bugsnag/expo';
 import type { Id } from '@fob/domain';
 

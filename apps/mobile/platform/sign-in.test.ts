@@ -1,3 +1,4 @@
+import { ACCOUNT_INACTIVE } from '@fob/protocol';
 import { NativeModules, Platform } from 'react-native';
 import { signIn } from './sign-in';
 
@@ -40,7 +41,7 @@ it("opens the server's page in the user's language, with PKCE, and returns the c
 
 // The codes are those of RNAppAuthModule.java and RNAppAuth.m, and the messages AppAuth's.
 it.each([
-  ['access_denied', 'accountInactive', 'inactive'],
+  ['access_denied', ACCOUNT_INACTIVE, 'inactive'],
   ['authentication_error', 'User cancelled flow', 'cancelled'],
   [
     'authentication_failed',

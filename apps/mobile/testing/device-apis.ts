@@ -50,7 +50,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// The library's own JavaScript runs, and checks the arguments that it is given.
-jest.requireActual<typeof import('react-native')>('react-native').NativeModules.RNAppAuth = {
-  authorize: jest.fn(),
-};
+// These libraries' own JavaScript runs, and checks the arguments that it is given.
+Object.assign(jest.requireActual<typeof import('react-native')>('react-native').NativeModules, {
+  RNAppAuth: { authorize: jest.fn() },
+  RNShare: { getConstants: () => ({}) },
+});

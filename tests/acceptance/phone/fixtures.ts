@@ -1,5 +1,6 @@
+import type { ApiClient, Json } from '../../support/api-client';
 import { expect, test as base } from '../../support/fixtures';
-import { Phone, PHONE_SCREEN } from './phone';
+import { Phone, PHONE_SCREEN, SAMPLE } from './phone';
 
 export { DEMO, expect, fillSignIn } from '../../support/fixtures';
 export { Phone, SAMPLE } from './phone';
@@ -23,3 +24,8 @@ export const test = base.extend<PhoneFixtures>({
 
   phone: async ({ newPhone }, use) => use(await newPhone.signIn()),
 });
+
+/** What the office holds for the sample shop, which starts with no orders. */
+export async function ordersOfShop(office: ApiClient): Promise<Json[]> {
+  return (await office.list('/orders')).filter(({ customerId }) => customerId === SAMPLE.shopId);
+}

@@ -3,6 +3,7 @@ import { SyncFailure } from '@fob/protocol';
 import { scheduleBackgroundSync } from '../../platform/background-sync';
 import { eraseDatabase } from '../../platform/database';
 import { DatabaseInUse } from '../../platform/database-file';
+import { deletePdfs } from '../../platform/pdf';
 import { leaveForServer, resumeSignIn, signIn } from '../../platform/sign-in';
 import type { SignInRequest, SignInResult } from '../../platform/sign-in-result';
 import { monitoring, recordSyncEvent } from '../monitoring';
@@ -105,8 +106,15 @@ export class Session {
     if (this.current.phase === 'open') await this.current.device.sync.now();
   }
 
+  /** Stops syncing and lets go of the database. */
+  async close(): Promise<void> {
+    const { held } = this;
+    this.held = undefined;
+    await held?.workplace.close();
+  }
+
   private async reopen(): Promise<void> {
-    await this.release();
+    await this.close();
     const account = await loadAccount();
     if (!account) return;
     const line =
@@ -164,19 +172,14 @@ export class Session {
     return workplace;
   }
 
-  private async release(): Promise<void> {
-    const { held } = this;
-    this.held = undefined;
-    await held?.workplace.close();
-  }
-
   /** The data goes before the account, so that no crash leaves data with no owner. */
   private async clear(): Promise<void> {
     this.set({ phase: 'starting' });
-    await this.release();
+    await this.close();
     const account = await loadAccount().catch(() => null);
     await eraseDatabase('phone');
     await eraseDatabase('sample-office');
+    deletePdfs();
     await forgetAccount();
     await this.tokens.end(account?.kind === 'office' ? account.server : undefined);
     monitoring.setUser(undefined);

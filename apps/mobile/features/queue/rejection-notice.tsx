@@ -8,25 +8,15 @@ import { buzz } from '../../platform/haptics';
 import { Notice, SPACE, themedStyles, useToast } from '../../ui';
 import { useWording } from './wording';
 
-function useRejectionText(): (item: QueueItem) => string {
-  const { t } = useTranslation();
-  const wordingOf = useWording();
-  return (item) => {
-    const { what, whose } = wordingOf(item);
-    return whose
-      ? t('queue.rejected.ofShop', { what, whose })
-      : t('queue.rejected.plain', { what });
-  };
-}
-
 /** Tells of each rejection as it arrives, on any screen, without stopping the work in hand. */
 export function useRejectionAlert(): void {
   const device = useDevice();
   const toast = useToast();
-  const textOf = useRejectionText();
+  const { t } = useTranslation();
+  const wordingOf = useWording();
   const alert = useEffectEvent((item: QueueItem) => {
     buzz('warning');
-    toast(textOf(item), 'owes');
+    toast(t('queue.rejected', { what: wordingOf(item).what }), 'owes');
   });
 
   useEffect(() => {
@@ -44,15 +34,18 @@ export function useRejectionAlert(): void {
 export function RejectionNotice(): ReactElement | null {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const textOf = useRejectionText();
+  const { t } = useTranslation();
+  const wordingOf = useWording();
   const oldest = useLiveQuery(queries.notices()).data?.[0];
   if (!oldest) return null;
+  const { what, whose } = wordingOf(oldest);
   return (
     <View style={styles.place}>
       <Notice
         tone="owes"
         testID="rejection-notice"
-        message={textOf(oldest)}
+        dense
+        message={t('queue.rejected', { what: whose || what })}
         onPress={() => navigation.navigate('Queue')}
       />
     </View>

@@ -12,6 +12,7 @@ export function SyncProblem(): ReactElement | null {
   return (
     <Stack padded>
       <Notice
+        dense
         tone={problem === 'storage' ? 'owes' : 'waiting'}
         icon={problem === 'offline' ? 'offline' : undefined}
         message={t(`queue.problem.${problem}`)}

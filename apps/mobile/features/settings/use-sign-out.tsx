@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice, useSession } from '../../app';
 import { useSessionSteps } from '../../app/contexts';
-import { Figure, Stack, useConfirm } from '../../ui';
+import { Figure, Stack, Text, useConfirm } from '../../ui';
 import { useWording } from '../queue/wording';
 
 function Losses({ items }: { items: QueueItem[] }): ReactElement {
@@ -13,11 +13,14 @@ function Losses({ items }: { items: QueueItem[] }): ReactElement {
       {items.map((item) => {
         const { what, whose, amount } = wordingOf(item);
         return (
-          <Figure
-            key={item.command.id}
-            label={whose ? `${what} · ${whose}` : what}
-            value={amount ?? ''}
-          />
+          <Stack key={item.command.id} gap="none">
+            <Figure label={whose || what} value={amount ?? ''} />
+            {!!whose && (
+              <Text size="caption" color="inkSoft">
+                {what}
+              </Text>
+            )}
+          </Stack>
         );
       })}
     </Stack>

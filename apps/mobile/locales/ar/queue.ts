@@ -49,7 +49,7 @@ export default {
     conflict: 'لدى المكتب قيد آخر بالمعرّف نفسه، فلم يقبل هذا. اتصل بمكتبك.',
   },
   notSynced: 'تعذّر الوصول إلى المكتب. عملك محفوظ.',
-  rejected: { ofShop: 'رفض المكتب: {{what}}، {{whose}}', plain: 'رفض المكتب: {{what}}' },
+  rejected: 'رفض المكتب: {{what}}',
   reopen: 'افتحه في السلة',
   dismiss: 'حسنًا',
 } satisfies Arabic<typeof en>;

@@ -44,10 +44,7 @@ export default {
       'The office holds a different entry under the same id, and did not take this one. Call your office.',
   },
   notSynced: 'The office could not be reached. Your work is saved.',
-  rejected: {
-    ofShop: 'Rejected by the office: {{what}}, {{whose}}',
-    plain: 'Rejected by the office: {{what}}',
-  },
+  rejected: 'Rejected by the office: {{what}}',
   reopen: 'Reopen as cart',
   dismiss: 'Got it',
 } as const;
