@@ -8,7 +8,15 @@ import {
   type Day,
   dueTerms,
 } from '@fob/domain';
-import { type Id, itemsOf, METHODS, type Payloads, quoteCart, quoteDelivery } from '@fob/domain';
+import {
+  type Id,
+  itemsOf,
+  type Method,
+  METHODS,
+  type Payloads,
+  quoteCart,
+  quoteDelivery,
+} from '@fob/domain';
 import { fromStored, type Stored } from '@fob/protocol';
 import { PRICE_GROUP_IDS, PRODUCT_IDS } from './company';
 import type { Dice } from './dice';
@@ -103,7 +111,7 @@ const FORMS = {
   },
   async 'payment.receive'(call) {
     const { dice, shop, today } = call;
-    const method = dice.pick(['cash', ...METHODS]);
+    const method = dice.pick<Method>(['cash', ...METHODS]);
     return {
       customerId: shop.id,
       amountMinor: dice.int(1, 80_000),

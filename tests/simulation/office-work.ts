@@ -10,6 +10,7 @@ import {
 } from '@fob/domain';
 import type { Reason, SaveRecord } from '@fob/domain';
 import { type Corrections, directCommand, executeAll, settle } from '@fob/office';
+import type { ConsoleCommand } from '@fob/protocol';
 import {
   ADMIN,
   COMPANY_ID,
@@ -154,7 +155,7 @@ export async function actInOffice(
 ): Promise<boolean> {
   if (!office) return false;
   const submission = { ...form, id: run.dice.id() } as Submission;
-  const command = directCommand(office, { timeZone: TIME_ZONE }, submission);
+  const command = directCommand(office, { timeZone: TIME_ZONE }, submission as ConsoleCommand);
   run.remember({ ...submission, userId: ADMIN.id, at: command.at, day: command.day });
   const { ok } = await executeAll(office, ADMIN, [{ command }]);
   run.note(`The office ${ok ? 'does' : 'is refused'} ${JSON.stringify(submission)}`);

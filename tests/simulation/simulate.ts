@@ -46,7 +46,7 @@ async function play(world: World): Promise<void> {
     office: () => workInOffice(run, server, dice.weighted(OFFICE_WORK)),
     fault: (phone: Phone) => EVENTS[dice.weighted(events)](world, phone),
     review: () => settleHeld(run, server),
-    backUp: (phone: Phone) => dice.pick([server, phone]).backUp(),
+    backUp: (phone: Phone) => dice.pick<{ backUp(): void }>([server, phone]).backUp(),
     syncNow: (phone: Phone) => void phone.device?.sync.now(),
     dismiss: (phone: Phone) => dismissNotices(world, phone),
   };

@@ -106,6 +106,22 @@ describe('downloads', () => {
     expect(await field.fx.rows('orders')).toHaveLength(12);
   });
 
+  it('gives an admin the whole company’s trade, and none of its orders', async () => {
+    const field = await Field.open();
+    const { fx } = field;
+    await fx.send(fx.booker, await fx.order('karim', { tea: 2 }));
+    await fx.send(fx.otherBooker, await fx.order('noor', { salt: 1 }));
+    const { device } = await field.phone(fx.admin);
+    expect(
+      await device.read(queries.report({ from: '2026-03-10', to: '2026-03-10' })),
+    ).toMatchObject({
+      scope: 'company',
+      totals: { salesMinor: 28_400 },
+      routes: [{ bookedMinor: 23_400 }, { bookedMinor: 5000 }],
+    });
+    expect(await device.read(queries.shopOrders('karim'))).toEqual([]);
+  });
+
   it('never shows two deliveries of one order', async () => {
     const field = await Field.open({ company: { deliverLater: true } });
     const booker = await field.phone();
@@ -193,6 +209,7 @@ describe('old history', () => {
       return send();
     });
     expect(await phone.balance('karim')).toBe(-700);
+    expect(await phone.device.read(queries.entry(cheque.id))).toBeNull();
     await phone.sync();
     expect(await phone.balance('karim')).toBe(0);
   });
