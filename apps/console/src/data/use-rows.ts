@@ -1,7 +1,7 @@
 import type { Id } from '@fob/domain';
-import type { ListFilter, ListName, ListQuery, ListRow } from '@fob/protocol';
+import type { ListName, ListQuery, ListRow } from '@fob/protocol';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { readAll, readList, readRow } from './lists';
+import { readAll, readRow } from './lists';
 
 export function useRow<L extends ListName>(list: L, id: Id): UseQueryResult<ListRow<L>> {
   // Never from an earlier visit: a form would start from values that have since changed.
@@ -14,10 +14,4 @@ export function useRows<L extends ListName>(
   query?: Pick<ListQuery, 'filter' | 'sort' | 'order'>,
 ): UseQueryResult<ListRow<L>[]> {
   return useQuery({ queryKey: ['rows', list, query], queryFn: () => readAll(list, query) });
-}
-
-/** Undefined until it is known. */
-export function useRowCount(list: ListName, filter?: ListFilter): number | undefined {
-  const queryFn = async (): Promise<number> => (await readList(list, { filter, limit: 1 })).total;
-  return useQuery({ queryKey: ['count', list, filter], queryFn }).data;
 }

@@ -30,24 +30,17 @@ const FOOT = {
 };
 
 /** A form that fills its page, with the submit button always in view. */
-export function PageForm<Values>(
-  props: FormProps<Values> & { otherActions?: ReactNode },
-): ReactElement {
+export function PageForm<Values>(props: FormProps<Values>): ReactElement {
   const layout = (fields: ReactNode, submitButton: ReactNode): ReactNode => (
     <>
       {fields}
-      <Box sx={FOOT}>
-        {submitButton}
-        {props.otherActions}
-      </Box>
+      <Box sx={FOOT}>{submitButton}</Box>
     </>
   );
   return <ActionForm {...props} layout={layout} guarded />;
 }
 
-export function CommandForm<Values>(
-  props: ByCommands<FormProps<Values>, Values> & { otherActions?: ReactNode },
-): ReactElement {
+export function CommandForm<Values>(props: ByCommands<FormProps<Values>, Values>): ReactElement {
   const send = useCommands();
   return <PageForm {...props} submit={(values: Values) => send(props.commands(values))} />;
 }

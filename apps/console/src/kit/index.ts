@@ -2,7 +2,7 @@ export { api } from '../data/api';
 export { ApiError } from '../data/api-error';
 export { readAll, readList, readRow, readRows } from '../data/lists';
 export { newId, useCommands, type Draft } from '../data/use-commands';
-export { useRow, useRowCount, useRows } from '../data/use-rows';
+export { useRow, useRows } from '../data/use-rows';
 export { useCompany, useWorkplace } from '../data/workplace';
 export type { Text, TextKey } from '../i18n/catalog';
 export { direction, locale } from '../i18n/language';

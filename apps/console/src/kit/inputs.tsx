@@ -80,7 +80,14 @@ export function DayInput(field: FieldProps): ReactElement {
 }
 
 export function SwitchInput({ source, label, hint }: FieldProps): ReactElement {
-  return <BooleanInput source={source} label={label} helperText={hint ?? false} sx={{ mb: 1 }} />;
+  return (
+    <BooleanInput
+      source={source}
+      label={label}
+      helperText={hint ?? false}
+      sx={{ mb: 1, '& .MuiFormHelperText-root': { ml: '47px', mt: -0.5 } }}
+    />
+  );
 }
 
 interface ChoiceInputProps extends FieldProps {

@@ -27,12 +27,12 @@ export const FILTER_BAR = {
   gap: 1.5,
   mb: 2,
   displayPrint: 'none',
-  '& > *': { flex: '0 1 180px' },
-  '& > .ra-input-q': { flex: '0 1 280px' },
+  '& > *': { flex: { xs: '1 1 140px', sm: '0 1 180px' } },
+  '& > .ra-input-q': { flex: { xs: '1 1 280px', sm: '0 1 280px' } },
   '& .MuiFormHelperText-root': { display: 'none' },
 };
 
-export interface ListFrameProps {
+export interface ListPageProps extends PageProps {
   list: ListName;
   /** Always applied, and not shown. */
   filter?: ListFilter;
@@ -44,11 +44,15 @@ export interface ListFrameProps {
   filters?: ReactNode;
   /** Shown when there are no rows and no filter is set. */
   empty: EmptyStateProps;
+  /** What the export buttons fetch: the list itself unless named here. */
+  exportName?: string | false;
+  /** Between the title and the filters: tabs, or totals. It can call `useListFilter`. */
+  above?: ReactNode;
   /** A `<Table>`. */
   children: ReactNode;
 }
 
-function Rows({ empty, children }: Pick<ListFrameProps, 'empty' | 'children'>): ReactElement {
+function Rows({ empty, children }: Pick<ListPageProps, 'empty' | 'children'>): ReactElement {
   const t = useText();
   const formats = useFormats();
   const { error, refetch, isPending, total, filterValues, setFilters, meta } = useListContext();
@@ -79,59 +83,6 @@ function Rows({ empty, children }: Pick<ListFrameProps, 'empty' | 'children'>): 
   );
 }
 
-function Body({ filters, empty, children }: ListFrameProps): ReactElement {
-  return (
-    <>
-      {filters && (
-        <FilterLiveForm>
-          <Box sx={FILTER_BAR}>{filters}</Box>
-        </FilterLiveForm>
-      )}
-      <Rows empty={empty}>{children}</Rows>
-    </>
-  );
-}
-
-interface SourceProps extends Omit<ListFrameProps, 'children'> {
-  inPage?: boolean;
-  children: ReactNode;
-}
-
-function Source({ list, inPage = false, children, ...props }: SourceProps): ReactElement {
-  return (
-    <ListBase
-      resource={list}
-      filter={props.filter}
-      filterDefaultValues={props.filterDefaults}
-      sort={props.sort}
-      perPage={props.perPage ?? 25}
-      debounce={250}
-      disableAuthentication
-      disableSyncWithLocation={inPage}
-      // The address holds the filters. Remembered ones would hide rows from the next visit.
-      storeKey={false}
-    >
-      {children}
-    </ListBase>
-  );
-}
-
-/** A server-paged list inside a page that has other things on it. */
-export function ListFrame(props: ListFrameProps): ReactElement {
-  return (
-    <Source {...props} inPage>
-      <Body {...props} />
-    </Source>
-  );
-}
-
-export interface ListPageProps extends ListFrameProps, Omit<PageProps, 'children'> {
-  /** What the export buttons fetch: the list itself unless named here. */
-  exportName?: string | false;
-  /** Between the title and the filters: tabs, or totals. It can call `useListFilter`. */
-  above?: ReactNode;
-}
-
 /** The filter that the surrounding list is using, its fixed part included. */
 export function useListFilter(): ListFilter {
   const { filterValues, filter } = useListContext();
@@ -144,7 +95,7 @@ function FilteredExport({ name }: { name: string }): ReactElement {
 
 /** A whole page around one server-paged list, which exports as it is filtered. */
 export function ListPage(props: ListPageProps): ReactElement {
-  const { title, subtitle, backTo, actions, above, exportName = props.list } = props;
+  const { title, subtitle, backTo, actions, above, filters, exportName = props.list } = props;
   useRememberedList();
   const allActions = (
     <>
@@ -153,11 +104,27 @@ export function ListPage(props: ListPageProps): ReactElement {
     </>
   );
   return (
-    <Source key={props.list} {...props}>
+    <ListBase
+      key={props.list}
+      resource={props.list}
+      filter={props.filter}
+      filterDefaultValues={props.filterDefaults}
+      sort={props.sort}
+      perPage={props.perPage ?? 25}
+      debounce={250}
+      disableAuthentication
+      // The address holds the filters. Remembered ones would hide rows from the next visit.
+      storeKey={false}
+    >
       <Page title={title} subtitle={subtitle} backTo={backTo} actions={allActions}>
         {above}
-        <Body {...props} />
+        {filters && (
+          <FilterLiveForm>
+            <Box sx={FILTER_BAR}>{filters}</Box>
+          </FilterLiveForm>
+        )}
+        <Rows empty={props.empty}>{props.children}</Rows>
       </Page>
-    </Source>
+    </ListBase>
   );
 }

@@ -7,6 +7,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useText } from '../i18n/use-text';
 
+const ROW = {
+  display: 'flex',
+  flexWrap: { xs: 'wrap', sm: 'nowrap' },
+  columnGap: 1.5,
+  alignItems: 'flex-start',
+};
+
 interface RowsInputProps {
   source: string;
   /** What a new row starts as. */
@@ -26,7 +33,7 @@ export function RowsInput(props: RowsInputProps): ReactElement {
   return (
     <>
       {fields.map(({ id }, index) => (
-        <Box key={id} role="group" sx={{ display: 'flex', gap: 1.5, alignItems: 'flex-start' }}>
+        <Box key={id} role="group" sx={ROW}>
           {children((field) => `${source}.${index}.${field}`)}
           <IconButton
             aria-label={t('kit.removeRow', { number: index + 1 })}

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { DataTable, useFieldValue, type RaRecord } from 'react-admin';
 import { Link } from 'react-router-dom';
 import { useText } from '../i18n/use-text';
-import { Day, Moment, Money, Percentage, Quantity } from './values';
+import { Day, Moment, Money, Quantity } from './values';
 
 interface TableProps<Row> {
   /** Where a click on the row leads. Give it a `<RowLink>` too, for the keyboard. */
@@ -69,7 +69,6 @@ function columnOf<V>(
 
 export const MoneyCol = columnOf((minor: number) => <Money minor={minor} />, 'right');
 export const QuantityCol = columnOf((milli: number) => <Quantity milli={milli} />, 'right');
-export const PercentCol = columnOf((percent: number) => <Percentage percent={percent} />, 'right');
 export const DayCol = columnOf((day: string) => <Day day={day} />);
 export const MomentCol = columnOf((at: number) => <Moment at={at} />);
 

@@ -85,8 +85,14 @@ export function Header({ onOpenMenu }: { onOpenMenu: () => void }): ReactElement
             }}
           />
         )}
-        <Typography variant="h6" component="p" noWrap sx={{ flex: 1, px: 1, lineHeight: 2.8 }}>
-          <bdi>{company.name}</bdi>
+        <Typography
+          variant="h6"
+          component="p"
+          dir="auto"
+          noWrap
+          sx={{ flex: 1, px: 1, lineHeight: 2.8, textAlign: 'left' }}
+        >
+          {company.name}
         </Typography>
         <Dropdown icon={<TranslateIcon />} label={LANGUAGE_NAMES[locale]}>
           {LOCALES.map((code) => (
