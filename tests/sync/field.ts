@@ -31,6 +31,12 @@ export const LOSES_REPLIES: Link = async (deliver) => {
   throw new SyncFailure('offline');
 };
 
+/** Goes offline after so many replies. */
+export function cutAfter(replies: number): Link {
+  let left = replies;
+  return (deliver, request) => (left-- > 0 ? deliver() : OFFLINE(deliver, request));
+}
+
 /** A real device on a database file. */
 export class Phone {
   device!: Device;
