@@ -1,6 +1,6 @@
 // op-sqlite's native build, as far as the app uses it, on better-sqlite3.
 import Database from 'better-sqlite3';
-import type { OpenOptions, QueryResult, Scalar } from '@op-engineering/op-sqlite';
+import type { open as nativeOpen, QueryResult, Scalar } from '@op-engineering/op-sqlite';
 
 interface StoredFile {
   key: string | undefined;
@@ -28,7 +28,7 @@ function run(sqlite: Database.Database, sql: string, parameters: Scalar[]): Quer
   return { rows, rowsAffected: sqlite.prepare('select changes()').pluck().get() as number };
 }
 
-export function open({ name, location, encryptionKey }: OpenOptions) {
+export function open({ name, location, encryptionKey }: Parameters<typeof nativeOpen>[0]) {
   const path = `${location}/${name}`;
   const file = files.get(path) ?? { key: encryptionKey, sqlite: new Database(':memory:') };
   files.set(path, file);

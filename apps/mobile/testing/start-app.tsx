@@ -53,7 +53,8 @@ const laidOut = new WeakSet<object>();
 /** Jest lays nothing out, and a list shows no row until it and its rows have been given a size. */
 function layOut(): void {
   for (const view of screen.root.findAll(
-    ({ type, props }) => typeof type === 'string' && props.onLayout,
+    ({ type, props }: { type: unknown; props: { onLayout?: unknown } }) =>
+      typeof type === 'string' && !!props.onLayout,
   )) {
     if (laidOut.has(view)) continue;
     laidOut.add(view);

@@ -18,7 +18,7 @@ test('check 11: in Urdu the layout mirrors and the labels are Urdu, after an off
   await phone.expectAccessible();
 
   await phone.page.reload();
-  await expect(phone.byId('tab-Routes')).toHaveText('روٹ');
+  await expect(phone.byId('tab-Routes')).toHaveText('روٹس');
   await expect(phone.badge).toHaveText('سِنک ہو گیا');
   await expect(phone.page.locator('html')).toHaveAttribute('lang', 'ur');
   expect(await leftOf(phone, 'tab-Routes')).toBeGreaterThan(await leftOf(phone, 'tab-Settings'));

@@ -3,7 +3,7 @@ import type en from '../en/tabs';
 
 export default {
   Routes: 'المسارات',
-  Deliveries: 'التسليم',
+  Deliveries: 'التسليمات',
   Cash: 'الصندوق',
   Reports: 'التقارير',
   Settings: 'الإعدادات',

@@ -2,9 +2,9 @@ import type { Urdu } from '../catalog';
 import type en from '../en/tabs';
 
 export default {
-  Routes: 'روٹ',
+  Routes: 'روٹس',
   Deliveries: 'ڈیلیوری',
   Cash: 'کیش',
-  Reports: 'رپورٹیں',
+  Reports: 'رپورٹس',
   Settings: 'ترتیبات',
 } satisfies Urdu<typeof en>;
