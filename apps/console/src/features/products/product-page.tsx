@@ -1,4 +1,4 @@
-import { LIMITS, type EditableFields } from '@fob/domain';
+import { LIMITS, RECORD_DEFAULTS, type EditableFields } from '@fob/domain';
 import Button from '@mui/material/Button';
 import type { ReactElement } from 'react';
 import { minValue } from 'react-admin';
@@ -23,19 +23,7 @@ import { saveRecord, valuesOf } from '../../records/save-record';
 
 type Values = EditableFields<'products'>;
 
-const BLANK = {
-  name: '',
-  sku: '',
-  barcode: '',
-  categoryId: null,
-  brandId: null,
-  unitId: null,
-  taxRateId: null,
-  priceMinor: null,
-  retailMinor: null,
-  packs: [],
-  active: true,
-};
+const BLANK = { ...RECORD_DEFAULTS.products, priceMinor: null };
 
 const BLANK_PACK = { name: '', factor: null, priceMinor: null, barcode: '', groupPrices: {} };
 
