@@ -128,15 +128,17 @@ export class Server {
     return rows.map((row) => fromStored(table, row));
   }
 
-  /** Every deed that has a verdict. */
+  /** Every deed that has a verdict, in the order given, on which a return's rounding depends. */
   heard(): Heard[] {
     const last = (this.lastHeard ??= { version: 0, heard: new Map(), list: [] });
     const news = this.disk.rows<Omit<Heard, 'deed'> & { id: Id; at: number; version: number }>(
-      `select id, command ->> 'at' as at, status, customerId, version from verdicts where version > ?`,
+      `select id, command ->> 'at' as at, status, customerId, version from verdicts
+      where version > ? order by version, sequence`,
       last.version,
     );
     for (const { id, at, status, customerId, version } of news) {
       const deed = this.run.deed(id, at);
+      last.heard.delete(id);
       if (deed) last.heard.set(id, { deed, status, customerId });
       last.version = Math.max(last.version, version);
     }
