@@ -1,0 +1,27 @@
+import type { Strings } from '../../i18n/catalog';
+
+export default {
+  title: 'دفتر الحسابات',
+  empty: 'الدفتر فارغ',
+  emptyHint: 'يُقيَّد هنا كل بيع ودفعة وتسوية. افتح اسم المتجر لعرض حسابه.',
+  details: 'بيانات المتجر',
+  statement: 'كشف الحساب',
+  printStatement: 'كشف للطباعة',
+  limit: 'حد الائتمان %{amount}',
+  overdue: '%{amount} متأخر السداد',
+  unpaid: 'غير مسدَّد',
+  broughtForward: 'رصيد مرحَّل',
+  closing: 'الرصيد الختامي',
+  charged: 'مدين',
+  credited: 'دائن',
+  recordPayment: 'تسجيل دفعة',
+  cashHint: 'يدخل النقد في صندوقك أنت.',
+  settles: 'تُسدِّد أولًا',
+  oldest: 'أقدم فاتورة',
+  aboveZero: 'أدخل مبلغًا أكبر من صفر',
+  adjust: 'تسوية الرصيد',
+  direction: 'الأثر',
+  owesLess: 'يقل ما على المتجر',
+  owesMore: 'يزيد ما على المتجر',
+  noMoney: 'دون حركة نقدية',
+} satisfies Strings<'accounts'>;

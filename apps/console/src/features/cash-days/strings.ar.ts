@@ -1,0 +1,30 @@
+import type { Strings } from '../../i18n/catalog';
+
+export default {
+  title: 'يوميات الصندوق',
+  empty: 'لا توجد يوميات بعد',
+  emptyHint: 'تظهر اليومية هنا بعد أن يُدخل صاحبها النقد الافتتاحي أو يغلقها.',
+  opening: 'النقد الافتتاحي',
+  collected: 'النقد المحصَّل',
+  expected: 'المتوقع',
+  counted: 'المعدود',
+  difference: 'الفرق',
+  handedIn: 'المسلَّم',
+  short: 'عجز %{amount}',
+  over: 'زيادة %{amount}',
+  exact: 'مطابق',
+  open: 'ما زالت مفتوحة',
+  waiting: 'بانتظار أمين الصندوق',
+  settled: 'مفتوحة أو مقبولة',
+  accepted: 'مقبولة',
+  acceptedBy: 'استلم %{name} مبلغ %{amount} في %{time}.',
+  amended: 'معدَّلة',
+  amendment:
+    'أُدخل بعد إغلاق اليوم: تحصيل %{collected} ومصروف %{expenses}. الأرقام المغلقة لا تشملهما.',
+  differs: 'عجز أو زيادة',
+  accept: 'قبول',
+  acceptTitle: 'قبول نقد %{name}',
+  acceptHint: 'سجّل الهاتف تسليم %{amount}. أدخل ما عددته أنت.',
+  received: 'استلمه أمين الصندوق',
+  none: 'لا شيء في هذا اليوم',
+} satisfies Strings<'cash-days'>;

@@ -1,0 +1,30 @@
+import type { Strings } from '../../i18n/catalog';
+
+export default {
+  title: 'روزانہ کیش',
+  empty: 'ابھی کسی دن کا کیش نہیں',
+  emptyHint: 'صارف کے ابتدائی کیش لکھنے یا دن بند کرنے پر وہ دن یہاں نظر آتا ہے۔',
+  opening: 'ابتدائی کیش',
+  collected: 'نقد وصولی',
+  expected: 'متوقع',
+  counted: 'گنا گیا',
+  difference: 'فرق',
+  handedIn: 'جمع کرایا',
+  short: '%{amount} کم',
+  over: '%{amount} زیادہ',
+  exact: 'برابر',
+  open: 'ابھی کھلا ہے',
+  waiting: 'کیشیئر کا انتظار',
+  settled: 'کھلا یا وصول شدہ',
+  accepted: 'وصول کر لیا',
+  acceptedBy: '%{name} نے %{time} کو %{amount} وصول کیے۔',
+  amended: 'ترمیم شدہ',
+  amendment:
+    'دن بند ہونے کے بعد درج ہوا: وصولی %{collected} اور خرچ %{expenses}۔ بند دن کے اعداد میں یہ شامل نہیں۔',
+  differs: 'کم یا زیادہ',
+  accept: 'وصول کریں',
+  acceptTitle: '%{name} کا کیش وصول کریں',
+  acceptHint: 'فون کے مطابق %{amount} جمع کرائے گئے۔ جو آپ نے گنا وہ لکھیں۔',
+  received: 'کیشیئر کو ملا',
+  none: 'اس دن کوئی نہیں',
+} satisfies Strings<'cash-days'>;

@@ -1,0 +1,25 @@
+import type { Strings } from '../../i18n/catalog';
+
+export default {
+  title: 'اليوم',
+  otherDay: 'حركة اليوم',
+  earlier: 'اليوم السابق',
+  later: 'اليوم التالي',
+  sales: 'المبيعات',
+  salesHint: 'الفواتير بعد المرتجعات',
+  booked: 'المحجوز',
+  orderCount: 'الطلبات: %{count}',
+  collected: 'المحصَّل',
+  inCash: '%{amount} نقدًا',
+  trend: 'آخر أسبوعين',
+  routes: 'المسارات',
+  visited: 'تمت زيارة %{visited} من %{shops}',
+  topShops: 'أعلى المتاجر',
+  topProducts: 'أعلى المنتجات',
+  noSales: 'لا مبيعات في هذا اليوم.',
+  noRoutes: 'لا توجد مسارات بعد.',
+  reviews: 'للمراجعة: %{count}',
+  openOrders: 'طلبات للتسليم: %{count}',
+  chequesDue: 'شيكات مستحقة: %{count}',
+  cashDays: 'يوميات بانتظار القبول: %{count}',
+} satisfies Strings<'dashboard'>;

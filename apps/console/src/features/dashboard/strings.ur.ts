@@ -1,0 +1,25 @@
+import type { Strings } from '../../i18n/catalog';
+
+export default {
+  title: 'آج',
+  otherDay: 'دن کا کاروبار',
+  earlier: 'پچھلا دن',
+  later: 'اگلا دن',
+  sales: 'فروخت',
+  salesHint: 'واپسی نکال کر انوائس',
+  booked: 'بک ہوا',
+  orderCount: 'آرڈر: %{count}',
+  collected: 'وصولی',
+  inCash: '%{amount} نقد',
+  trend: 'پچھلے دو ہفتے',
+  routes: 'روٹ',
+  visited: '%{shops} میں سے %{visited} دکانوں کا وزٹ',
+  topShops: 'سرفہرست دکانیں',
+  topProducts: 'سرفہرست پروڈکٹس',
+  noSales: 'اس دن کوئی فروخت نہیں۔',
+  noRoutes: 'ابھی کوئی روٹ نہیں۔',
+  reviews: 'جائزے کے لیے: %{count}',
+  openOrders: 'ڈیلیوری کے آرڈر: %{count}',
+  chequesDue: 'واجب چیک: %{count}',
+  cashDays: 'کیش وصول کرنے کے دن: %{count}',
+} satisfies Strings<'dashboard'>;

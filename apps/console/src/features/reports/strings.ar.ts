@@ -1,0 +1,28 @@
+import type { Strings } from '../../i18n/catalog';
+
+export default {
+  title: 'التقارير',
+  ageing: 'أعمار الديون',
+  asOf: 'حتى %{day}',
+  nobodyOwes: 'لا رصيد على أي متجر',
+  nobodyOwesHint: 'تظهر هنا المتاجر المدينة والدائنة، الأكبر دَينًا أولًا.',
+  overLimit: 'تجاوز الحد',
+  showAll: 'عرض كل المتاجر (%{count})',
+  tax: 'ملخص الضريبة',
+  rate: 'النسبة',
+  invoicedNet: 'المفوتر قبل الضريبة',
+  invoicedTax: 'الضريبة المفوترة',
+  creditedNet: 'المردود قبل الضريبة',
+  creditedTax: 'الضريبة المردودة',
+  netSales: 'صافي المبيعات',
+  netTax: 'صافي الضريبة',
+  noInvoices: 'لا فواتير في هذه الأيام.',
+  taxHint: 'ملخص لفواتيرك وإشعاراتك الدائنة. لا يُرسَل شيء إلى أي هيئة ضريبية.',
+  downloads: 'للمحاسب',
+  journal: 'دفتر اليومية',
+  journalHint: 'المبيعات والمرتجعات والدفعات والمصروفات بقيود مزدوجة يتساوى مدينها ودائنها.',
+  invoiceLines: 'بنود الفواتير',
+  invoiceLinesHint: 'سطر لكل منتج في كل فاتورة وإشعار دائن.',
+  orderLines: 'بنود الطلبات',
+  orderLinesHint: 'سطر لكل منتج مطلوب.',
+} satisfies Strings<'reports'>;

@@ -1,0 +1,27 @@
+import type { Strings } from '../../i18n/catalog';
+
+export default {
+  title: 'المخزون',
+  levels: 'الكميات',
+  moves: 'الحركات',
+  inStock: 'متوفر',
+  out: 'نفد',
+  inPacks: 'بالعبوات',
+  value: 'القيمة بالأسعار الأساسية',
+  products: 'المنتجات النشطة',
+  noProducts: 'لا توجد منتجات بعد',
+  noProductsHint: 'أضف المنتجات أو استوردها، ثم سجّل ما لديك منها.',
+  noMoves: 'لا توجد حركات بعد',
+  noMovesHint: 'ابدأ بجرد ما على الرفوف.',
+  receipt: 'استلام',
+  count: 'جرد',
+  sale: 'بيع',
+  return: 'مرتجع',
+  void: 'إبطال',
+  receiptAction: 'استلام بضاعة',
+  receiptHint: 'تُضاف هذه الكميات إلى المخزون.',
+  countAction: 'تسجيل جرد',
+  countHint: 'يصبح مخزون كل منتج ما عددته. للكراتين والقطع المفردة أدخل المنتج في سطرين.',
+  change: 'التغيّر',
+  reference: 'المرجع',
+} satisfies Strings<'stock'>;

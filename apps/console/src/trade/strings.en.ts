@@ -1,0 +1,55 @@
+const strings = {
+  shop: 'Shop',
+  user: 'User',
+  route: 'Route',
+  product: 'Product',
+  date: 'Date',
+  time: 'Time',
+  number: 'Number',
+  type: 'Type',
+  amount: 'Amount',
+  balance: 'Balance',
+  quantity: 'Quantity',
+  price: 'Price',
+  discount: 'Discount',
+  subtotal: 'Subtotal',
+  tax: 'Tax',
+  furtherTax: 'Further tax',
+  total: 'Total',
+  free: 'Free',
+  note: 'Note',
+  reason: 'Reason',
+  due: 'Due',
+  print: 'Print',
+  method: 'Method',
+  cash: 'Cash',
+  bank: 'Bank',
+  cheque: 'Cheque',
+  opening: 'Opening balance',
+  sale: 'Sale',
+  payment: 'Payment',
+  adjustment: 'Adjustment',
+  return: 'Return',
+  reversal: 'Reversal',
+  reversed: 'Reversed',
+  void: 'Void',
+  voidEntry: 'Void this entry?',
+  voidEntryHint: 'The entry stays in the ledger, and a second one reverses its %{amount}.',
+  voided: 'Voided',
+  ageRange: '%{from}–%{to} days',
+  ageOver: 'Over %{days} days',
+  advance: 'Paid in advance',
+  overdue: 'Overdue',
+  badRange: 'Choose a first and a last day, at most %{days} days apart.',
+  addProduct: 'Add a product',
+  pack: 'Pack',
+  loose: 'Single units',
+};
+
+export default strings;
+
+declare module '../i18n/catalog' {
+  interface Catalog {
+    trade: typeof strings;
+  }
+}
