@@ -44,5 +44,7 @@ export function parseFilter(text = '{}'): ListFilter {
 
 /** For `catch`: what a list or report does not offer is the sender's mistake. */
 export function refuseBadQuery(error: unknown): never {
-  throw error instanceof QueryError ? invalidField(error.field, error.message, { status: 400 }) : error;
+  throw error instanceof QueryError
+    ? invalidField(error.field, error.message, { status: 400 })
+    : error;
 }
