@@ -41,11 +41,12 @@ interface StatProps {
 export function Stat({ label, value, color, testID }: StatProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.panel, styles.cell, styles.tight]}>
+    // A long amount takes the whole row, since it must never break between its digits.
+    <View style={[styles.panel, styles.cell, styles.tight, value.length > 13 && styles.wide]}>
       <Text size="caption" color="inkSoft">
         {label}
       </Text>
-      <Text bold size={value.length > 12 ? 'body' : 'row'} color={color} testID={testID}>
+      <Text bold size={value.length > 11 ? 'body' : 'row'} color={color} testID={testID}>
         {value}
       </Text>
     </View>
@@ -66,6 +67,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.glaze,
   },
   // Large text takes the grid down to one column, before a word would have to break.
+  wide: { flexBasis: '100%' },
   cell: { flexGrow: 1, flexBasis: '40%', minWidth: 112 * PixelRatio.getFontScale() },
   tight: { gap: 0 },
 }));

@@ -9,10 +9,15 @@ const SHARE_SHEET = `
     window.shared = { name: file.name, bytes: [...new Uint8Array(await file.arrayBuffer())] };
   };`;
 
+async function awaited<T>(phone: Phone, global: string): Promise<T> {
+  await expect.poll(() => phone.page.evaluate(`Boolean(window.${global})`)).toBe(true);
+  return phone.page.evaluate<T>(`window.${global}`);
+}
+
 async function openedLink(phone: Phone, button: string): Promise<URL> {
   await phone.page.evaluate('window.opened = null; window.open = (url) => void (opened = url)');
   await phone.tap(button);
-  return new URL(String(await phone.page.waitForFunction('opened')));
+  return new URL(await awaited<string>(phone, 'opened'));
 }
 
 test('check 10: WhatsApp is offered the invoice as a PDF, offline', async ({ phone }) => {
@@ -24,10 +29,7 @@ test('check 10: WhatsApp is offered the invoice as a PDF, offline', async ({ pho
 
   await phone.page.evaluate(`{${SHARE_SHEET}}`);
   await phone.tap('WhatsApp');
-  const shared = await phone.page.waitForFunction<{ name: string; bytes: number[] }>(
-    'window.shared',
-  );
-  const { name, bytes } = await shared.jsonValue();
+  const { name, bytes } = await awaited<{ name: string; bytes: number[] }>(phone, 'shared');
   const { pages } = await readPdf(name, Uint8Array.from(bytes));
   expect(name).toBe(`invoice-${number}.pdf`);
   expect(pages).toHaveLength(1);

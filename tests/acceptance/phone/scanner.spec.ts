@@ -129,7 +129,7 @@ test('T3 and M5: a wedge scanner adds pieces and cartons, and asks when a code i
 
   // A code scanned while a quantity has the keyboard must not be taken for a quantity.
   await phone.quantity('Soap').click();
-  await phone.page.waitForFunction('document.activeElement.selectionStart === 0');
+  await expect.poll(() => phone.page.evaluate('document.activeElement.selectionStart')).toBe(0);
   await scanByWedge(phone, SAMPLE.barcode);
   await expect(phone.toast).toContainText('The most you can enter');
   await expect(phone.byId('total')).toHaveText('Rs 1,257.00');
