@@ -2,6 +2,7 @@ import { PDFDocument, type PDFFont, type PDFPage, StandardFonts } from '@cantoo/
 import { PAGE } from '@fob/documents';
 import { type Band, breakIntoPages } from './page-breaks';
 import { openPageFrame } from './page-frame.web';
+import { pictureOf } from './page-picture.web';
 import type { Paper } from './paper';
 
 /** 192 dots to the inch. */
@@ -46,17 +47,6 @@ function latinPhrases(page: Document): Phrase[] {
     if (text) phrases.push({ text, box: range.getBoundingClientRect() });
   }
   return phrases;
-}
-
-/** The browser itself shapes the Urdu and Arabic, as it draws the page inside an image. */
-async function pictureOf(page: Document): Promise<HTMLImageElement> {
-  const xhtml = new XMLSerializer().serializeToString(page.documentElement);
-  const size = `width="${PAGE.widthPx}" height="${page.documentElement.scrollHeight}"`;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${size}><foreignObject ${size}>${xhtml}</foreignObject></svg>`;
-  const picture = new Image();
-  picture.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
-  await picture.decode();
-  return picture;
 }
 
 /** Each band, with how far down its page it goes. */

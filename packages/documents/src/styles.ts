@@ -8,6 +8,7 @@ body { font: 13px/1.45 Latin, Script, sans-serif; color: #0d1a44; background: #f
   -webkit-print-color-adjust: exact; print-color-adjust: exact; font-synthesis: none; }
 @media screen { body { padding: ${PAGE.marginPx}px; } }
 :lang(ur) body { line-height: 2.1; }
+:lang(ur) header { padding-top: 20px; }
 :lang(ar) body { font-size: 14px; line-height: 1.7; }
 h1, h2, b, th, .strong { font-weight: 800; }
 small, th, dt { color: #4a5781; }

@@ -109,3 +109,15 @@ test('an invoice is voided with a reason, and its balance comes back', async ({ 
   await phone.openShop();
   await expect(phone.byId('balance')).toContainText('500.00');
 });
+
+test('the first PDF in Arabic, made while its fonts are new, is as full as the next', async ({
+  phone,
+}) => {
+  await phone.chooseLanguage('العربية');
+  await phone.openShop();
+  await phone.tap('مشاركة الكشف');
+  const first = await savedPdf(phone, /PDF/);
+  await expect(phone.button(/PDF/)).toHaveAttribute('aria-busy', 'false');
+  const second = await savedPdf(phone, /PDF/);
+  expect(first.size / second.size).toBeCloseTo(1, 2);
+});
