@@ -25,6 +25,7 @@ export { splitIntoPacks, unitsOf } from './pricing/schemes';
 export * from './reasons';
 export * from './records';
 export * from './text/barcode';
+export * from './text/compare';
 export * from './text/decimal';
 export * from './text/digits';
 export * from './text/format';

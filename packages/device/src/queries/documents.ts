@@ -13,7 +13,7 @@ import {
   type Milli,
   type Order,
 } from '@fob/domain';
-import { returnableUnits, reversalId, type ShopRecord } from '@fob/domain';
+import { compareText, returnableUnits, reversalId, type ShopRecord } from '@fob/domain';
 import { findRecord, recordsById, selectRecords } from '../storage/records';
 import { readLedger } from './account';
 import { type CatalogProduct, productsById } from './catalog';
@@ -199,7 +199,6 @@ export async function deliveries({ db }: Reading, customerId?: Id): Promise<Deli
     db,
     orders.map(({ id }) => id),
   );
-  const compare = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
   return orders
     .flatMap((found) => {
       const customer = shops.get(found.customerId);
@@ -208,9 +207,9 @@ export async function deliveries({ db }: Reading, customerId?: Id): Promise<Deli
     })
     .sort(
       (a, b) =>
-        compare(a.routeName, b.routeName) ||
+        compareText(a.routeName, b.routeName) ||
         a.customer.position - b.customer.position ||
-        compare(a.customer.id, b.customer.id) ||
+        compareText(a.customer.id, b.customer.id) ||
         a.order.at - b.order.at,
     );
 }

@@ -1,6 +1,7 @@
 import { sumOf } from '../arithmetic';
 import { daysBetween } from '../days';
 import type { BroughtForward, LedgerEntry, OpenItem } from '../records';
+import { compareText } from '../text/compare';
 import type { Day, Id, Minor } from '../units';
 
 /** A shop's account at some point: its balance, and the debits that make it up, oldest first. */
@@ -10,10 +11,10 @@ export const EMPTY_ACCOUNT: Account = { balanceMinor: 0, openItems: [] };
 
 /** The order of a statement. A reversal's id extends its original's, so it follows on a tie. */
 export function inLedgerOrder(entries: readonly LedgerEntry[]): LedgerEntry[] {
-  const compare = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
   const rank = (entry: LedgerEntry): number => (entry.type === 'opening' ? 0 : 1);
   return [...entries].sort(
-    (a, b) => compare(a.day, b.day) || rank(a) - rank(b) || a.at - b.at || compare(a.id, b.id),
+    (a, b) =>
+      compareText(a.day, b.day) || rank(a) - rank(b) || a.at - b.at || compareText(a.id, b.id),
   );
 }
 

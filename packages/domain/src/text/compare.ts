@@ -1,0 +1,4 @@
+/** Orders ids, days and names by code unit, the same on every engine. */
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}
